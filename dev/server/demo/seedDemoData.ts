@@ -1,0 +1,12 @@
+import type { DevContext } from '../devContext';
+import { createDemoMatch } from './matches';
+import { listDemoMatches } from './matchSchedule';
+import { createTestLogins } from './players';
+
+/** Creates the demo data through the real services, dated relative to the context's clock. */
+export async function seedDemoData(context: DevContext): Promise<void> {
+  const loginIds = await createTestLogins(context);
+  for (const demoMatch of listDemoMatches(loginIds)) {
+    await createDemoMatch(context, demoMatch);
+  }
+}

@@ -1,0 +1,16 @@
+import { serveUntilSignal } from '../../server/src/serve';
+import { runEntryPoint } from '../../server/src/startup';
+import { buildDevServer } from './buildDevServer';
+import { createDevContext } from './devContext';
+import { FakeMailer } from './FakeMailer';
+import { prepareDevDatabase } from './prepareDevDatabase';
+
+await runEntryPoint(async () => {
+  await prepareDevDatabase();
+  const context = {
+    ...(await createDevContext()),
+    mailer: new FakeMailer(mail => console.log(`Mail to ${mail.to}: ${mail.subject}`)),
+  };
+  const url = await serveUntilSignal(await buildDevServer(context), context);
+  console.log(`API listening at ${url}`);
+});

@@ -1,0 +1,13 @@
+/** The demo accounts that the dev controls sign in to with one tap. */
+export const TEST_LOGINS = {
+  player: {
+    email: 'player@sidefoot.example',
+    displayName: 'Jordan M.',
+    description: 'Free player',
+  },
+  organizer: {
+    email: 'organizer@sidefoot.example',
+    displayName: 'Maya R.',
+    description: 'Free organizer',
+  },
+};

@@ -1,0 +1,3 @@
+// The app imports this entry, so nothing here may import zod.
+export * from './constants/enums';
+export * from './constants/limits';

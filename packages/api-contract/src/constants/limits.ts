@@ -1,0 +1,38 @@
+/** An inclusive range. */
+export interface Range {
+  min: number;
+  max: number;
+}
+
+export const DEFAULT_PAGE_SIZE = 20;
+export const MAX_PAGE_SIZE = 100;
+
+// Accounts
+export const MIN_AGE_YEARS = 18;
+export const MIN_BIRTH_DATE = '1900-01-01';
+export const MAX_EMAIL_LENGTH = 254;
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_TTL_MINUTES = 10;
+export const DISPLAY_NAME_LENGTH: Range = { min: 2, max: 40 };
+
+// Cities and venues
+export const MAX_SEARCH_QUERY_LENGTH = 100;
+export const MAX_CITY_RESULTS = 10;
+/** A city's upcomingMatchCount stops one above this value, which the app shows as "99+". */
+export const MAX_EXACT_MATCH_COUNT = 99;
+export const RADIUS_KM: Range = { min: 1, max: 50 };
+export const DEFAULT_RADIUS_KM = 25;
+export const VENUE_NAME_LENGTH: Range = { min: 2, max: 80 };
+export const VENUE_ADDRESS_LENGTH: Range = { min: 3, max: 200 };
+
+// Matches
+export const MATCH_TITLE_LENGTH: Range = { min: 3, max: 80 };
+export const MATCH_NOTES_LENGTH: Range = { min: 0, max: 1000 };
+export const FEE_NOTE_LENGTH: Range = { min: 0, max: 100 };
+export const DURATION_MINUTES: Range = { min: 30, max: 240 };
+export const CAPACITY: Range = { min: 2, max: 30 };
+export const MAX_START_YEARS_AHEAD = 1;
+
+// Allowances
+export const FREE_JOINS_PER_MONTH = 5;
+export const FREE_CREATES_PER_MONTH = 1;

@@ -1,0 +1,124 @@
+import { FREE_JOINS_PER_MONTH, MIN_AGE_YEARS } from './constants';
+
+interface ErrorDefinition {
+  status: number;
+  /** Technical description. The server appends the parameters and their values. */
+  message: string;
+  userMessage: string;
+}
+
+export const ERROR_DEFINITIONS = {
+  // General
+  invalid_request: {
+    status: 400,
+    message: 'Request is invalid',
+    userMessage: 'Check what you entered and try again.',
+  },
+  unauthorized: {
+    status: 401,
+    message: 'Token is missing, unknown or expired',
+    userMessage: 'Sign in again to continue.',
+  },
+  not_found: {
+    status: 404,
+    message: 'Resource does not exist or is not visible to the user',
+    userMessage: 'This is no longer available.',
+  },
+  request_too_large: {
+    status: 413,
+    message: 'Request body exceeds the size limit',
+    userMessage: 'That is too much to send at once.',
+  },
+  rate_limited: {
+    status: 429,
+    message: 'Rate limit exceeded',
+    userMessage: 'Too many attempts. Wait a moment and try again.',
+  },
+  internal_error: {
+    status: 500,
+    message: 'Unhandled server error',
+    userMessage: 'Something went wrong on our side. Try again in a moment.',
+  },
+  service_unavailable: {
+    status: 503,
+    message: 'A dependency is unavailable',
+    userMessage: 'Sidefoot is briefly unavailable. Try again in a moment.',
+  },
+
+  // Accounts
+  invalid_code: {
+    status: 400,
+    message: 'code is wrong, expired, already used or out of attempts',
+    userMessage: 'That code is wrong or has expired. Check it, or ask for a new one.',
+  },
+  birth_date_required: {
+    status: 422,
+    message: 'birthDate is required to create an account',
+    userMessage: 'Enter your date of birth to continue.',
+  },
+  underage: {
+    status: 403,
+    message: `birthDate is less than ${MIN_AGE_YEARS} years ago`,
+    userMessage: `Sidefoot is for adults ${MIN_AGE_YEARS} and older. No account was created.`,
+  },
+  account_suspended: {
+    status: 403,
+    message: 'User status is suspended',
+    userMessage: 'This account is suspended. Contact support if you think this is a mistake.',
+  },
+  profile_required: {
+    status: 409,
+    message: 'User has no profile; call PUT /me/profile first',
+    userMessage: 'Finish your profile first.',
+  },
+
+  // Membership
+  join_limit_reached: {
+    status: 402,
+    message: 'Monthly join allowance is exhausted',
+    userMessage: `You’ve used all ${FREE_JOINS_PER_MONTH} free joins this month.`,
+  },
+  create_limit_reached: {
+    status: 402,
+    message: 'Monthly creation allowance is exhausted',
+    userMessage: 'You’ve used your free match creation this month.',
+  },
+
+  // Matches
+  match_started: {
+    status: 409,
+    message: 'Match startUtc has passed',
+    userMessage: 'This match has already started.',
+  },
+  match_cancelled: {
+    status: 409,
+    message: 'Match status is cancelled',
+    userMessage: 'This match was cancelled.',
+  },
+  removed_from_match: {
+    status: 403,
+    message: 'Participation state is removed',
+    userMessage: 'The organizer removed you from this match, so you can’t join it again.',
+  },
+  organizer_cannot_leave: {
+    status: 409,
+    message: 'userId is the organizerId of the match',
+    userMessage: 'You organize this match. Hand it over or delete it instead.',
+  },
+} as const satisfies Record<string, ErrorDefinition>;
+
+export type ErrorCode = keyof typeof ERROR_DEFINITIONS;
+
+/** Maps a request field's name to a message for the user. */
+export type FieldErrors = Record<string, string>;
+
+export interface ErrorBody {
+  code: ErrorCode;
+  message: string;
+  userMessage: string;
+  fieldErrors?: FieldErrors;
+}
+
+export interface ErrorResponse {
+  error: ErrorBody;
+}

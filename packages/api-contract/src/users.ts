@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+import { citySchema } from './cities';
+import {
+  cityIdSchema,
+  createSingleLineSchema,
+  instantSchema,
+  positionSchema,
+  skillLevelSchema,
+} from './common';
+import { DISPLAY_NAME_LENGTH, PLANS, USER_STATUSES } from './constants';
+
+/** The signed-in user's own account. displayName, cityId and city are null until profile setup. */
+export const userSchema = z.object({
+  id: z.string(),
+  email: z.string().nullable(),
+  birthDate: z.string().nullable(),
+  displayName: z.string().nullable(),
+  position: positionSchema,
+  skillLevel: skillLevelSchema,
+  cityId: z.string().nullable(),
+  city: citySchema.nullable(),
+  photoUrl: z.string().nullable(),
+  plan: z.enum(PLANS),
+  planExpiresAt: instantSchema.nullable(),
+  status: z.enum(USER_STATUSES),
+  createdAt: instantSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+export const profileBodySchema = z.object({
+  displayName: createSingleLineSchema(DISPLAY_NAME_LENGTH),
+  position: positionSchema,
+  skillLevel: skillLevelSchema,
+  cityId: cityIdSchema,
+});
+export type ProfileBody = z.infer<typeof profileBodySchema>;

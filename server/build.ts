@@ -1,0 +1,20 @@
+import { cp, rm } from 'node:fs/promises';
+
+import { build } from 'esbuild';
+
+import packageJson from './package.json' with { type: 'json' };
+
+await rm('dist', { recursive: true, force: true });
+await build({
+  entryPoints: ['src/index.ts', 'src/migrate.ts'],
+  entryNames: '[name]',
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  // The contract is TypeScript source, so it is the one dependency that must be bundled.
+  external: Object.keys(packageJson.dependencies).filter(name => name !== '@sidefoot/api-contract'),
+});
+await cp('src/database/migrations', 'dist/migrations', { recursive: true });

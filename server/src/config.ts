@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+import { StartupError } from './startup';
+
+const commaSeparatedList = z.string().transform(list => list.split(',').map(item => item.trim()));
+
+const databaseConfigSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+});
+
+const configSchema = databaseConfigSchema.extend({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, '')),
+  AUTH_SECRET: z.string().min(32),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().includes('@'),
+  SUPPORT_EMAIL: z.email({ pattern: z.regexes.html5Email }),
+  MEDIA_DIR: z.string(),
+  TRUSTED_PROXIES: commaSeparatedList
+    .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])))
+    .default([]),
+  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export type Config = z.infer<typeof configSchema>;
+
+function parseEnvironment<Output>(
+  schema: z.ZodType<Output>,
+  environment: NodeJS.ProcessEnv,
+): Output {
+  const nonEmptyVariables = Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value !== ''),
+  );
+  const result = schema.safeParse(nonEmptyVariables, {
+    error: issue => (issue.input === undefined ? 'is not set' : undefined),
+  });
+  if (!result.success) {
+    const problems = result.error.issues.map(
+      issue => `  ${String(issue.path[0])}: ${issue.message}`,
+    );
+    throw new StartupError(
+      ['Invalid environment variables (see .env.example):', ...problems].join('\n'),
+    );
+  }
+  return result.data;
+}
+
+export function parseConfig(environment: NodeJS.ProcessEnv): Config {
+  return parseEnvironment(configSchema, environment);
+}
+
+/** For commands that need only the database. */
+export function parseDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  return parseEnvironment(databaseConfigSchema, environment).DATABASE_URL;
+}

@@ -1,0 +1,30 @@
+import type { MatchStatus, ParticipationState } from '@sidefoot/api-contract';
+import { sql } from 'kysely';
+
+import type { ServiceContext } from '../context';
+
+export const EVENT_CHANNEL = 'sidefoot_events';
+
+/** A change that every server process hears about. It holds ids and states only: NOTIFY carries at most 8,000 bytes. */
+export type DomainEvent =
+  | { type: 'match.status'; matchId: string; status: MatchStatus }
+  | { type: 'participation.changed'; matchId: string; userId: string; state: ParticipationState }
+  | { type: 'session.ended'; userId: string; sessionId: string };
+
+/** A failure is only logged: the write is already committed, and clients refetch what they miss. */
+export async function publishEvents(
+  { database, logger }: ServiceContext,
+  events: DomainEvent[],
+): Promise<void> {
+  if (events.length === 0) {
+    return;
+  }
+  const payloads = events.map(event => JSON.stringify(event));
+  try {
+    await sql`select pg_notify(${EVENT_CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(
+      database,
+    );
+  } catch (err) {
+    logger.error({ err, eventCount: events.length }, 'Publishing events failed');
+  }
+}

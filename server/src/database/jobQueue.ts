@@ -1,0 +1,34 @@
+import { sql } from 'kysely';
+
+import type { ServiceContext } from '../context';
+
+/** Every job's name and payload. A job can run more than once, so its handler is idempotent. */
+export interface JobPayloads {
+  deleteExpiredCredentials: object;
+  deleteExpiredIdempotencyKeys: object;
+}
+
+export type JobName = keyof JobPayloads;
+
+export type JobHandlers = {
+  [Name in JobName]: (context: ServiceContext, payload: JobPayloads[Name]) => Promise<void>;
+};
+
+interface JobOptions {
+  runAt?: Date;
+  /** A pending job with the same key is replaced. */
+  jobKey?: string;
+}
+
+/** Inside a transaction, the job exists only if the transaction commits. */
+export async function enqueueJob<Name extends JobName>(
+  { database, clock }: ServiceContext,
+  name: Name,
+  payload: JobPayloads[Name],
+  { runAt = clock.now(), jobKey }: JobOptions = {},
+): Promise<void> {
+  await sql`
+    select 1 from graphile_worker.add_job(
+      ${name}, ${JSON.stringify(payload)}::json, run_at => ${runAt}, job_key => ${jobKey ?? null}
+    )`.execute(database);
+}

@@ -1,0 +1,23 @@
+import { createSmtpMailer } from './adapters/mailer';
+import { parseConfig } from './config';
+import { connectDatabase } from './database/connection';
+import { assertDatabaseMigrated } from './database/migrator';
+import { createLogger } from './logger';
+import { serveUntilSignal } from './serve';
+import { buildServer } from './server';
+import { runEntryPoint } from './startup';
+import { systemClock } from './time/clock';
+
+await runEntryPoint(async () => {
+  const config = parseConfig(process.env);
+  const logger = createLogger(config.LOG_LEVEL);
+  const context = {
+    config,
+    logger,
+    database: await connectDatabase(config.DATABASE_URL, logger),
+    clock: systemClock,
+    mailer: createSmtpMailer(config),
+  };
+  await assertDatabaseMigrated(context);
+  await serveUntilSignal(await buildServer(context), context);
+});

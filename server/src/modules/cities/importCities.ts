@@ -1,0 +1,99 @@
+import type { DatabaseContext } from '../../context';
+import { getGridCell } from './geography';
+import {
+  analyzeCityTables,
+  hasCities,
+  insertCities,
+  insertCityPrefixes,
+  insertCityTerms,
+  lockCityImport,
+  type CityRow,
+  type CityTermRow,
+} from './importRepository';
+import { normalizeSearchText } from './normalizeSearchText';
+
+const BATCH_SIZE = 20_000;
+
+export interface CityRecord {
+  id: string;
+  name: string;
+  alternateNames: string[];
+  region: string;
+  regionCode: string;
+  countryCode: string;
+  lat: number;
+  lon: number;
+  timeZone: string;
+  population: number;
+  featureCode: string;
+}
+
+const countryNames = new Intl.DisplayNames('en', { type: 'region' });
+const shortCountryNames = new Intl.DisplayNames('en', { type: 'region', style: 'short' });
+
+function normalizeDistinct(texts: string[]): string[] {
+  return [...new Set(texts.map(normalizeSearchText))].filter(text => text !== '');
+}
+
+function toCityRow(city: CityRecord): CityRow {
+  const country = countryNames.of(city.countryCode) ?? city.countryCode;
+  const shortCountry = shortCountryNames.of(city.countryCode) ?? country;
+  return {
+    id: city.id,
+    name: city.name,
+    region: city.region,
+    country,
+    lat: city.lat,
+    lon: city.lon,
+    gridCell: getGridCell(city),
+    timeZone: city.timeZone,
+    population: city.population,
+    featureCode: city.featureCode,
+    searchName: normalizeSearchText(city.name),
+    qualifiers: normalizeDistinct([
+      city.region,
+      city.regionCode,
+      country,
+      shortCountry,
+      city.countryCode,
+    ]),
+  };
+}
+
+function toTermRows(city: CityRecord): CityTermRow[] {
+  return normalizeDistinct([city.name, ...city.alternateNames]).map((term, index) => ({
+    term,
+    cityId: city.id,
+    isAlternate: index > 0,
+    population: city.population,
+  }));
+}
+
+/** Imports the cities in one transaction. Does nothing when the database already has cities. */
+export async function importCities(
+  context: DatabaseContext,
+  readCities: () => Promise<CityRecord[]>,
+  reportProgress: (message: string) => void,
+): Promise<void> {
+  const didImport = await context.database.transaction().execute(async database => {
+    const transaction = { database };
+    await lockCityImport(transaction);
+    if (await hasCities(transaction)) {
+      return false;
+    }
+    reportProgress('Reading the city data');
+    const cities = await readCities();
+    for (let offset = 0; offset < cities.length; offset += BATCH_SIZE) {
+      const batch = cities.slice(offset, offset + BATCH_SIZE);
+      await insertCities(transaction, batch.map(toCityRow));
+      await insertCityTerms(transaction, batch.flatMap(toTermRows));
+      reportProgress(`Imported ${offset + batch.length} of ${cities.length} cities`);
+    }
+    reportProgress('Building the city search index');
+    await insertCityPrefixes(transaction);
+    return true;
+  });
+  if (didImport) {
+    await analyzeCityTables(context);
+  }
+}

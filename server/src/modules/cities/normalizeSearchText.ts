@@ -1,0 +1,33 @@
+/** Letters that NFKD does not decompose, with what people type instead. */
+const FOLDED_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  ø: 'o',
+  ł: 'l',
+  ı: 'i',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  æ: 'ae',
+  œ: 'oe',
+  ħ: 'h',
+  ς: 'σ',
+};
+const FOLDED_LETTER_PATTERN = new RegExp(`[${Object.keys(FOLDED_LETTERS).join('')}]`, 'g');
+
+/**
+ * Reduces text to lowercase letters and digits, with one space between words. Stored terms are
+ * normalized with this function too, so a change needs a migration.
+ */
+export function normalizeSearchText(text: string): string {
+  return (
+    text
+      // Before NFKD, which would spell out emoji such as ™ and ℹ as letters.
+      .replace(/\p{Extended_Pictographic}|\d\uFE0F?\u20E3/gu, ' ')
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(/\p{M}|\p{Cf}|['’‘ʻʼ`]/gu, '')
+      .replace(FOLDED_LETTER_PATTERN, letter => FOLDED_LETTERS[letter] ?? letter)
+      .replace(/[^\p{L}\p{N}]+/gu, ' ')
+      .trim()
+  );
+}

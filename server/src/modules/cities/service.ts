@@ -1,0 +1,37 @@
+import type { City, CityResult } from '@sidefoot/api-contract';
+
+import type { ServiceContext } from '../../context';
+import { ApiError } from '../../http/ApiError';
+import { getUtcOffsetMinutes } from '../../time/timeZones';
+import { countUpcomingMatches, findCities, type CitySummaryRow } from './repository';
+
+function toCity(row: CitySummaryRow, now: Date): City {
+  return { ...row, utcOffsetMinutes: getUtcOffsetMinutes(now, row.timeZone) };
+}
+
+export async function getCity(context: ServiceContext, cityId: string): Promise<City> {
+  const [row] = await findCities(context, [cityId]);
+  if (!row) {
+    const userMessage = 'Choose a city from the search.';
+    throw new ApiError(
+      'not_found',
+      { cityId },
+      { userMessage, fieldErrors: { cityId: userMessage } },
+    );
+  }
+  return toCity(row, context.clock.now());
+}
+
+/** Returns the cities in the order of cityIds, each with its count of upcoming matches. */
+export async function getCityResults(
+  context: ServiceContext,
+  cityIds: string[],
+): Promise<CityResult[]> {
+  const now = context.clock.now();
+  const rows = await findCities(context, cityIds);
+  const matchCounts = await countUpcomingMatches(context, rows, now);
+  return rows.map(row => ({
+    ...toCity(row, now),
+    upcomingMatchCount: matchCounts.get(row.id) ?? 0,
+  }));
+}

@@ -1,0 +1,40 @@
+import type { MatchDetail } from '@sidefoot/api-contract';
+
+import type { ServiceContext } from '../../context';
+import { ApiError } from '../../http/ApiError';
+import { getPublicName } from '../users/service';
+import { toMatch } from './matchView';
+import { findVisibleMatch } from './matchViewRepository';
+import { findRoster, type RosterRow } from './participationRepository';
+
+/** A request or a removal is visible only to that player and to the organizer. */
+function isEntryVisible(entry: RosterRow, viewerId: string, organizerId: string): boolean {
+  return (
+    entry.state === 'confirmed' ||
+    entry.state === 'waitlisted' ||
+    viewerId === entry.userId ||
+    viewerId === organizerId
+  );
+}
+
+export async function getMatchDetail(
+  context: ServiceContext,
+  viewerId: string,
+  matchId: string,
+): Promise<MatchDetail> {
+  const match = await findVisibleMatch(context, viewerId, matchId);
+  if (!match) {
+    throw new ApiError(
+      'not_found',
+      { matchId },
+      { userMessage: 'This match is no longer available.' },
+    );
+  }
+  const roster = await findRoster(context, matchId);
+  return {
+    ...toMatch(match, context.clock.now()),
+    roster: roster
+      .filter(entry => isEntryVisible(entry, viewerId, match.organizerId))
+      .map(entry => ({ ...entry, displayName: getPublicName(entry.displayName) })),
+  };
+}

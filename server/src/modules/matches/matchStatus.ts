@@ -1,0 +1,15 @@
+import type { MatchStatus } from '@sidefoot/api-contract';
+import { addMinutes } from 'date-fns/addMinutes';
+
+import type { MatchRow } from './repository';
+
+/** The status is derived on every read, so a match completes on time even while no server runs. */
+export function getMatchStatus(match: MatchRow, now: Date): MatchStatus {
+  if (match.cancelledAt) {
+    return 'cancelled';
+  }
+  if (now >= addMinutes(match.startUtc, match.durationMin)) {
+    return 'completed';
+  }
+  return match.confirmedCount < match.capacity ? 'open' : 'full';
+}

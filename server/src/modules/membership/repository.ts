@@ -1,0 +1,52 @@
+import type { DatabaseContext } from '../../context';
+
+export type CounterColumn = 'joinsUsed' | 'createsUsed';
+
+interface UsageRow {
+  planExpiresAt: Date | null;
+  joinsUsed: number | null;
+  createsUsed: number | null;
+}
+
+export function getUsage(
+  { database }: DatabaseContext,
+  userId: string,
+  periodKey: string,
+): Promise<UsageRow> {
+  return database
+    .selectFrom('users')
+    .leftJoin('usageCounters', join =>
+      join.onRef('userId', '=', 'users.id').on('periodKey', '=', periodKey),
+    )
+    .select(['planExpiresAt', 'joinsUsed', 'createsUsed'])
+    .where('users.id', '=', userId)
+    .executeTakeFirstOrThrow();
+}
+
+interface CounterIncrement {
+  userId: string;
+  periodKey: string;
+  column: CounterColumn;
+  /** Null for no limit. */
+  limit: number | null;
+}
+
+/** Adds 1 in one conditional upsert. Returns false, and changes nothing, when the counter is at the limit. */
+export async function incrementUsageCounter(
+  { database }: DatabaseContext,
+  { userId, periodKey, column, limit }: CounterIncrement,
+): Promise<boolean> {
+  const storedCount = `usageCounters.${column}` as const;
+  const counter = await database
+    .insertInto('usageCounters')
+    .values({ userId, periodKey, [column]: 1 })
+    .onConflict(conflict => {
+      const update = conflict
+        .columns(['userId', 'periodKey'])
+        .doUpdateSet(eb => ({ [column]: eb(storedCount, '+', 1) }));
+      return limit === null ? update : update.where(storedCount, '<', limit);
+    })
+    .returning('userId')
+    .executeTakeFirst();
+  return counter !== undefined;
+}

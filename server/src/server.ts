@@ -1,0 +1,49 @@
+import helmet from '@fastify/helmet';
+import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import type { ServiceContext } from './context';
+import { EventSubscriber } from './database/EventSubscriber';
+import { registerAccessControl } from './http/accessControl';
+import { registerErrorHandlers, sendErrorResponse } from './http/errorHandler';
+import { registerHealthRoutes } from './http/healthRoutes';
+import { registerOpenApi } from './http/openApi';
+import { registerAuthRoutes } from './modules/auth/routes';
+import { registerCityRoutes } from './modules/cities/routes';
+import { registerMatchRoutes } from './modules/matches/routes';
+import { registerMembershipRoutes } from './modules/membership/routes';
+import { registerUserRoutes } from './modules/users/routes';
+import { registerVenueRoutes } from './modules/venues/routes';
+
+const MAX_BODY_BYTES = 64 * 1024;
+
+export async function buildServer(context: ServiceContext): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const server = fastify({
+    loggerInstance,
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: context.config.TRUSTED_PROXIES,
+    frameworkErrors: sendErrorResponse,
+  });
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+
+  const eventSubscriber = new EventSubscriber(context);
+  server.addHook('onReady', () => eventSubscriber.start());
+  server.addHook('onClose', () => eventSubscriber.stop());
+
+  registerErrorHandlers(server);
+  await server.register(helmet);
+  await registerAccessControl(server, context);
+  await registerOpenApi(server);
+  registerHealthRoutes(server, context, eventSubscriber);
+
+  registerAuthRoutes(server, context);
+  registerCityRoutes(server, context);
+  registerMatchRoutes(server, context);
+  registerMembershipRoutes(server, context);
+  registerUserRoutes(server, context);
+  registerVenueRoutes(server, context);
+
+  return server;
+}
