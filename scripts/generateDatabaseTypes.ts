@@ -5,17 +5,19 @@ import { generate, PostgresDialect } from 'kysely-codegen';
 import { format, resolveConfig } from 'prettier';
 
 import { createTemporaryDatabase, dropDatabase } from '../dev/server/databaseAdmin';
+import { connectDatabase } from '../server/src/database/connection';
 import { applyMigrations } from '../server/src/database/migrator';
+import { createLogger } from '../server/src/logger';
 
 const OUTPUT_PATH = 'server/src/database/schema.ts';
 
 const databaseUrl = await createTemporaryDatabase('codegen');
 const dialect = new PostgresDialect({ dateParser: 'string' });
-const database = await dialect.introspector.connect({ connectionString: databaseUrl, dialect });
+const database = await connectDatabase(databaseUrl, createLogger('warn'));
 try {
   await applyMigrations({ database }, databaseUrl);
   const source = await generate({
-    db: database,
+    db: database.withoutPlugins(),
     dialect,
     camelCase: true,
     includePattern: 'public.*',

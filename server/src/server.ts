@@ -7,6 +7,7 @@ import { EventSubscriber } from './database/EventSubscriber';
 import { registerAccessControl } from './http/accessControl';
 import { registerErrorHandlers, sendErrorResponse } from './http/errorHandler';
 import { registerHealthRoutes } from './http/healthRoutes';
+import { registerJsonParser } from './http/jsonParser';
 import { registerOpenApi } from './http/openApi';
 import { registerAuthRoutes } from './modules/auth/routes';
 import { registerCityRoutes } from './modules/cities/routes';
@@ -33,6 +34,7 @@ export async function buildServer(context: ServiceContext): Promise<FastifyInsta
   server.addHook('onClose', () => eventSubscriber.stop());
 
   registerErrorHandlers(server);
+  registerJsonParser(server);
   await server.register(helmet);
   await registerAccessControl(server, context);
   await registerOpenApi(server);

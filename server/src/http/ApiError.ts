@@ -10,6 +10,8 @@ type ErrorParameters = Record<string, string | number | boolean>;
 interface UserFacingDetails {
   /** Replaces the code's default userMessage. */
   userMessage?: string;
+  /** The request field at which the app shows the userMessage. */
+  field?: string;
   fieldErrors?: FieldErrors;
 }
 
@@ -30,17 +32,15 @@ export class ApiError extends Error {
     details: UserFacingDetails = {},
   ) {
     super(formatMessage(code, parameters));
-    const { status, userMessage } = ERROR_DEFINITIONS[code];
-    this.status = status;
-    this.body = { code, message: this.message, userMessage, ...details };
+    const definition = ERROR_DEFINITIONS[code];
+    const { field, userMessage = definition.userMessage } = details;
+    const fieldErrors = field ? { [field]: userMessage } : details.fieldErrors;
+    this.status = definition.status;
+    this.body = { code, message: this.message, userMessage, fieldErrors };
   }
 }
 
 /** For a field that passes its schema but breaks a rule that needs the database or the clock. */
 export function createFieldError(field: string, reason: string, userMessage: string): ApiError {
-  return new ApiError(
-    'invalid_request',
-    { field, reason },
-    { userMessage, fieldErrors: { [field]: userMessage } },
-  );
+  return new ApiError('invalid_request', { field, reason }, { field, userMessage });
 }

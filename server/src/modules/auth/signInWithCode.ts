@@ -72,7 +72,7 @@ export async function signInWithCode(
       return startSession(transaction, user.id);
     });
     if (!result) {
-      throw new ApiError('invalid_code');
+      throw new ApiError('invalid_code', {}, { field: 'code' });
     }
     return result;
   } catch (error) {

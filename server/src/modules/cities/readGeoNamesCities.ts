@@ -7,7 +7,8 @@ import { getDistanceKm, type Coordinates } from '@sidefoot/api-contract/distance
 import type { CityRecord } from './importCities';
 
 const MIN_POPULATION = 1000;
-const ADMINISTRATIVE_SEAT_CODE = /^PPL(A\d?|C|G)$/;
+/** Capitals, and seats down to the third administrative level. */
+const ADMINISTRATIVE_SEAT_CODE = /^PPL(A[23]?|C|G)$/;
 /** Historical, abandoned and destroyed places. */
 const FORMER_PLACE_CODE = /^PPL[HQW]$/;
 const MAX_SAME_CITY_DISTANCE_KM = 10;

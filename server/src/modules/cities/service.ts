@@ -12,11 +12,10 @@ function toCity(row: CitySummaryRow, now: Date): City {
 export async function getCity(context: ServiceContext, cityId: string): Promise<City> {
   const [row] = await findCities(context, [cityId]);
   if (!row) {
-    const userMessage = 'Choose a city from the search.';
     throw new ApiError(
       'not_found',
       { cityId },
-      { userMessage, fieldErrors: { cityId: userMessage } },
+      { field: 'cityId', userMessage: 'Choose a city from the search.' },
     );
   }
   return toCity(row, context.clock.now());

@@ -28,11 +28,10 @@ export function toVenue(row: Omit<Venue, 'timeZoneLabel'>): Venue {
 export async function getVenue(context: ServiceContext, venueId: string): Promise<Venue> {
   const row = await findVenue(context, venueId);
   if (!row) {
-    const userMessage = 'Choose a venue.';
     throw new ApiError(
       'not_found',
       { venueId },
-      { userMessage, fieldErrors: { venueId: userMessage } },
+      { field: 'venueId', userMessage: 'Choose a venue.' },
     );
   }
   return toVenue(row);
