@@ -1,0 +1,25 @@
+import type { AppDependencies } from '@domain/AppDependencies';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import Config from 'react-native-config';
+
+import { deviceLocale } from './deviceLocale';
+import { createNetworkMonitor } from './networkMonitor';
+import { permissions } from './permissions';
+import { createSecureStorage } from './secureStorage';
+
+export function createNativeDependencies(apiUrl = Config.API_URL): AppDependencies {
+  if (!apiUrl) {
+    throw new Error('API_URL is not set in the build configuration');
+  }
+  const keyValueStorage = createAsyncStorage('sidefoot');
+  return {
+    apiUrl,
+    clock: { now: () => new Date() },
+    deviceLocale,
+    errorReporter: { reportError: error => console.error(error) },
+    keyValueStorage,
+    networkMonitor: createNetworkMonitor(apiUrl),
+    permissions,
+    secureStorage: createSecureStorage(keyValueStorage),
+  };
+}

@@ -1,0 +1,14 @@
+interface CachePolicy {
+  staleTimeMs: number;
+  /** Persisted queries survive a restart and are readable offline. */
+  isPersisted: boolean;
+}
+
+export const PERSISTED_CACHE_TTL_MS = 7 * 24 * 60 * 60_000;
+
+/** Indexed by the first element of a query key. */
+export const CACHE_POLICIES: Record<string, CachePolicy> = {
+  currentUser: { staleTimeMs: 60_000, isPersisted: true },
+  matches: { staleTimeMs: 0, isPersisted: true },
+  search: { staleTimeMs: 0, isPersisted: false },
+};

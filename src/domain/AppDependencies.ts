@@ -1,0 +1,20 @@
+import type { Clock } from './Clock';
+import type { DeviceLocale } from './DeviceLocale';
+import type { ErrorReporter } from './ErrorReporter';
+import type { KeyValueStorage } from './KeyValueStorage';
+import type { NetworkMonitor } from './NetworkMonitor';
+import type { Permissions } from './Permissions';
+import type { SecureStorage } from './SecureStorage';
+
+/** Everything that the app needs from the device. An entry point supplies it. */
+export interface AppDependencies {
+  /** The server's base URL, without a trailing slash. */
+  apiUrl: string;
+  clock: Clock;
+  deviceLocale: DeviceLocale;
+  errorReporter: ErrorReporter;
+  keyValueStorage: KeyValueStorage;
+  networkMonitor: NetworkMonitor;
+  permissions: Permissions;
+  secureStorage: SecureStorage;
+}

@@ -1,0 +1,49 @@
+import { CityPickerScreen } from '@ui/features/cities';
+import { MatchDetailScreen } from '@ui/features/matchDetail';
+import { CreateMatchScreen } from '@ui/features/matchForm';
+import { EditProfileScreen } from '@ui/features/profile';
+import { NewVenueScreen, VenuePickerScreen } from '@ui/features/venues';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MainTabs } from './MainTabs';
+import { createModalOptions, Stack, STACK_OPTIONS } from './stack';
+
+/** Metro inlines imports at their first use, so getComponent loads a feature when it is first opened. */
+export function MainNavigator(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="MainTabs" component={MainTabs} options={{ headerShown: false }} />
+
+      <Stack.Screen
+        name="CityPicker"
+        getComponent={() => CityPickerScreen}
+        options={createModalOptions(t('cities.title'))}
+      />
+      <Stack.Screen
+        name="VenuePicker"
+        getComponent={() => VenuePickerScreen}
+        options={{ title: t('venues.pickerTitle') }}
+      />
+      <Stack.Screen
+        name="NewVenue"
+        getComponent={() => NewVenueScreen}
+        options={{ title: t('venues.newVenueTitle') }}
+      />
+
+      <Stack.Screen name="MatchDetail" getComponent={() => MatchDetailScreen} />
+      <Stack.Screen
+        name="CreateMatch"
+        getComponent={() => CreateMatchScreen}
+        options={createModalOptions(t('matchForm.createTitle'))}
+      />
+
+      <Stack.Screen
+        name="EditProfile"
+        getComponent={() => EditProfileScreen}
+        options={createModalOptions(t('profile.editTitle'))}
+      />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,64 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { DiscoverScreen } from '@ui/features/discover';
+import { MyMatchesScreen } from '@ui/features/myMatches';
+import { ProfileScreen } from '@ui/features/profile';
+import { Icon, type IconName } from '@ui/shared/components/Icon';
+import type { MainTabParamList } from '@ui/shared/navigation/routes';
+import { sizes, typography, useTheme } from '@ui/shared/theme';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+const Tabs = createBottomTabNavigator<MainTabParamList>();
+
+function createTabOptions(
+  title: string,
+  focusedIcon: IconName,
+  icon: IconName,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={focused ? focusedIcon : icon}
+        size="large"
+        color={focused ? 'primary' : 'textSecondary'}
+      />
+    ),
+  };
+}
+
+export function MainTabs(): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarLabelStyle: typography.caption,
+        tabBarStyle: { height: sizes.tabBar + insets.bottom },
+      }}
+    >
+      <Tabs.Screen
+        name="Discover"
+        getComponent={() => DiscoverScreen}
+        options={createTabOptions(t('discover.title'), 'compass', 'compass-outline')}
+      />
+      <Tabs.Screen
+        name="MyMatches"
+        getComponent={() => MyMatchesScreen}
+        options={createTabOptions(t('myMatches.title'), 'calendar-check', 'calendar-check-outline')}
+      />
+      <Tabs.Screen
+        name="Profile"
+        getComponent={() => ProfileScreen}
+        options={createTabOptions(t('profile.title'), 'account-circle', 'account-circle-outline')}
+      />
+    </Tabs.Navigator>
+  );
+}

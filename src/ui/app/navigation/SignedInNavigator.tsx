@@ -1,0 +1,44 @@
+import { CityPickerScreen } from '@ui/features/cities';
+import { ProfileSetupScreen } from '@ui/features/profile';
+import { CenteredScreen } from '@ui/shared/components/CenteredScreen';
+import { Logo } from '@ui/shared/components/Logo';
+import { QueryContent } from '@ui/shared/components/QueryContent';
+import { hasProfile, useCurrentUserQuery } from '@ui/shared/hooks/useCurrentUser';
+import { sizes } from '@ui/shared/theme';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MainNavigator } from './MainNavigator';
+import { createModalOptions, Stack, STACK_OPTIONS } from './stack';
+
+function ProfileSetupNavigator(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen
+        name="ProfileSetup"
+        getComponent={() => ProfileSetupScreen}
+        options={{ title: t('profile.setupTitle') }}
+      />
+      <Stack.Screen
+        name="CityPicker"
+        getComponent={() => CityPickerScreen}
+        options={createModalOptions(t('cities.title'))}
+      />
+    </Stack.Navigator>
+  );
+}
+
+export function SignedInNavigator(): ReactNode {
+  const userQuery = useCurrentUserQuery();
+  if (userQuery.data) {
+    return hasProfile(userQuery.data) ? <MainNavigator /> : <ProfileSetupNavigator />;
+  }
+  return (
+    <CenteredScreen>
+      <QueryContent query={userQuery} skeleton={<Logo size={sizes.logo} />}>
+        {() => null}
+      </QueryContent>
+    </CenteredScreen>
+  );
+}

@@ -1,0 +1,21 @@
+import { hasErrorCode } from '@data/api/errors';
+import { verifyCredentials } from '@data/endpoints/auth';
+import { useNavigation } from '@react-navigation/native';
+import type { VerifyBody } from '@sidefoot/api-contract';
+import { useServices } from '@ui/shared/context/ServicesContext';
+
+/** Returns a function that starts a session, or opens the age gate when the account is new. */
+export function useSignIn(): (credentials: VerifyBody) => Promise<void> {
+  const navigation = useNavigation();
+  const { api, sessionStore } = useServices();
+  return async credentials => {
+    try {
+      await sessionStore.startSession(await verifyCredentials(api, credentials));
+    } catch (error) {
+      if (!hasErrorCode(error, 'birth_date_required')) {
+        throw error;
+      }
+      navigation.navigate('AgeGate', { credentials });
+    }
+  };
+}

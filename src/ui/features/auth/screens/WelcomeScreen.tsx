@@ -1,0 +1,53 @@
+import { MIN_AGE_YEARS } from '@sidefoot/api-contract/constants';
+import { AppText } from '@ui/shared/components/AppText';
+import { Badge } from '@ui/shared/components/Badge';
+import { Button } from '@ui/shared/components/Button';
+import { HeroBackground } from '@ui/shared/components/HeroBackground';
+import { LightStatusBar } from '@ui/shared/components/LightStatusBar';
+import { Column, Row } from '@ui/shared/components/Stack';
+import type { ScreenProps } from '@ui/shared/navigation/routes';
+import { createThemedStyles, radii, spacing } from '@ui/shared/theme';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { WelcomeBrand } from '../components/WelcomeBrand';
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <LightStatusBar />
+      <HeroBackground pitch="end" />
+      <WelcomeBrand />
+      <Column gap="md" style={[styles.panel, { paddingBottom: insets.bottom + spacing.xl }]}>
+        <Button
+          icon="email-outline"
+          label={t('auth.welcome.continueWithEmail')}
+          onPress={() => navigation.navigate('EmailSignIn')}
+        />
+        <Row style={styles.legalNote}>
+          <Badge label={t('auth.welcome.ageBadge', { age: MIN_AGE_YEARS })} />
+          <AppText variant="caption" color="textSecondary">
+            {t('auth.welcome.adultsOnly', { age: MIN_AGE_YEARS })}
+          </AppText>
+        </Row>
+      </Column>
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  content: { flexGrow: 1 },
+  panel: {
+    paddingTop: spacing.xxl,
+    paddingHorizontal: spacing.gutter,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  legalNote: { justifyContent: 'center', marginTop: spacing.xs },
+}));

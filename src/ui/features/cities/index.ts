@@ -1,0 +1,1 @@
+export { CityPickerScreen } from './screens/CityPickerScreen';

@@ -1,0 +1,30 @@
+import { hasMatchStarted } from '@domain/matches';
+import type { Match } from '@sidefoot/api-contract';
+
+export type JoinState = 'join' | 'request' | 'joinWaitlist';
+export type LeaveState = 'confirmed' | 'waitlisted' | 'requested';
+type ReadOnlyState = 'organizer' | 'removed' | 'started' | 'completed' | 'cancelled';
+
+/** Selects what the action bar offers to the viewer. */
+export function getActionState(
+  match: Match,
+  viewerId: string,
+  now: Date,
+): JoinState | LeaveState | ReadOnlyState {
+  if (match.status === 'cancelled' || match.status === 'completed') {
+    return match.status;
+  }
+  if (hasMatchStarted(match, now)) {
+    return 'started';
+  }
+  if (match.organizerId === viewerId) {
+    return 'organizer';
+  }
+  if (match.viewerState && match.viewerState !== 'left') {
+    return match.viewerState;
+  }
+  if (!match.autoConfirm) {
+    return 'request';
+  }
+  return match.status === 'full' ? 'joinWaitlist' : 'join';
+}

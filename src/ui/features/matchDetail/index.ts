@@ -1,0 +1,1 @@
+export { MatchDetailScreen } from './screens/MatchDetailScreen';

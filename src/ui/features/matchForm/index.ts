@@ -1,0 +1,1 @@
+export { CreateMatchScreen } from './screens/CreateMatchScreen';

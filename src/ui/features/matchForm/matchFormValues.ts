@@ -1,0 +1,52 @@
+import { parseCalendarDate, type CalendarDate, type TimeOfDay } from '@domain/dates';
+import type { CreateMatchBody, SkillLevel, Venue } from '@sidefoot/api-contract';
+import { i18n } from '@ui/shared/i18n';
+import { format } from 'date-fns/format';
+
+export interface MatchFormValues {
+  /** Empty to use the suggested title. */
+  title: string;
+  venue: Venue;
+  date: CalendarDate;
+  time: TimeOfDay;
+  durationMin: number;
+  capacity: number;
+  skillLevel: SkillLevel;
+  autoConfirm: boolean;
+  notes: string;
+  feeNote: string;
+}
+
+export const FORM_FIELDS_BY_REQUEST_FIELD = { venueId: 'venue', startLocal: 'time' } as const;
+
+const MAX_TEAM_SIZE = 11;
+
+function getDayPeriod(time: TimeOfDay): 'morning' | 'afternoon' | 'evening' {
+  if (time < '12:00') {
+    return 'morning';
+  }
+  return time < '17:00' ? 'afternoon' : 'evening';
+}
+
+/** For example "Saturday Morning 5v5". */
+export function suggestTitle({
+  date,
+  time,
+  capacity,
+}: Pick<MatchFormValues, 'date' | 'time' | 'capacity'>): string {
+  return i18n.t('matchForm.suggestedTitle', {
+    weekday: format(parseCalendarDate(date), 'EEEE'),
+    dayPeriod: i18n.t(`matchForm.dayPeriods.${getDayPeriod(time)}`),
+    teamSize: Math.min(MAX_TEAM_SIZE, Math.floor(capacity / 2)),
+  });
+}
+
+export function toMatchBody(values: MatchFormValues): CreateMatchBody {
+  const { venue, date, time, title, ...fields } = values;
+  return {
+    ...fields,
+    title: title.trim() || suggestTitle(values),
+    venueId: venue.id,
+    startLocal: `${date}T${time}`,
+  };
+}

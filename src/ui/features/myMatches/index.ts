@@ -1,0 +1,1 @@
+export { MyMatchesScreen } from './screens/MyMatchesScreen';

@@ -1,0 +1,2 @@
+export { NewVenueScreen } from './screens/NewVenueScreen';
+export { VenuePickerScreen } from './screens/VenuePickerScreen';

@@ -1,0 +1,93 @@
+import { searchVenues } from '@data/endpoints/venues';
+import { queryKeys } from '@data/query/queryKeys';
+import type { Venue } from '@sidefoot/api-contract';
+import { ActionBar } from '@ui/shared/components/ActionBar';
+import { Button } from '@ui/shared/components/Button';
+import { CardSegment } from '@ui/shared/components/Card';
+import { EmptyState } from '@ui/shared/components/EmptyState';
+import { ListRow } from '@ui/shared/components/ListRow';
+import { OfflineBanner } from '@ui/shared/components/OfflineBanner';
+import { PagedList } from '@ui/shared/components/PagedList';
+import { QueryContent } from '@ui/shared/components/QueryContent';
+import { RowListSkeleton } from '@ui/shared/components/Skeleton';
+import { Column } from '@ui/shared/components/Stack';
+import { Toolbar } from '@ui/shared/components/Toolbar';
+import { useServices } from '@ui/shared/context/ServicesContext';
+import { CityButton } from '@ui/shared/forms/CityButton';
+import { SearchInput } from '@ui/shared/forms/SearchInput';
+import { usePagedQuery } from '@ui/shared/hooks/usePagedQuery';
+import { sendPickedVenue } from '@ui/shared/navigation/pickers';
+import type { ScreenProps } from '@ui/shared/navigation/routes';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export function VenuePickerScreen({ navigation, route }: ScreenProps<'VenuePicker'>): ReactNode {
+  const { pickerId } = route.params;
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const [city, setCity] = useState(route.params.city);
+  const [searchText, setSearchText] = useState('');
+  const query = usePagedQuery({
+    queryKey: queryKeys.venueSearch(city.id, searchText),
+    fetchPage: cursor => searchVenues(api, city.id, searchText, cursor),
+    keepsPreviousItems: true,
+  });
+
+  function selectVenue(venue: Venue): void {
+    sendPickedVenue(pickerId, venue);
+    navigation.goBack();
+  }
+
+  return (
+    <Column isFlexible>
+      <Toolbar>
+        <OfflineBanner />
+        <CityButton city={city} onChange={setCity} />
+        <SearchInput
+          label={t('venues.searchLabel')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </Toolbar>
+      <Column isFlexible>
+        <QueryContent query={query} skeleton={<RowListSkeleton />}>
+          {venues => (
+            <PagedList
+              query={query}
+              data={venues}
+              keyExtractor={venue => venue.id}
+              ListEmptyComponent={
+                <EmptyState
+                  icon="soccer-field"
+                  title={t('venues.emptyTitle', { city: city.name })}
+                  message={t('venues.emptyMessage')}
+                />
+              }
+              renderItem={({ item: venue, index }) => (
+                <CardSegment isFirst={index === 0} isLast={index === venues.length - 1}>
+                  <ListRow
+                    icon="soccer-field"
+                    title={venue.name}
+                    subtitle={`${venue.address} · ${venue.cityName}`}
+                    onPress={() => selectVenue(venue)}
+                  />
+                </CardSegment>
+              )}
+            />
+          )}
+        </QueryContent>
+      </Column>
+      <ActionBar>
+        <Button
+          variant="secondary"
+          icon="plus"
+          label={t('venues.addVenue')}
+          requiresNetwork
+          onPress={() =>
+            navigation.navigate('NewVenue', { pickerId, city, name: searchText.trim() })
+          }
+        />
+      </ActionBar>
+    </Column>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing, TONES, useTheme, type Tone } from '../theme';
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Stack';
+
+interface EmptyStateProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+}
+
+export function EmptyState({
+  icon,
+  tone = 'success',
+  title,
+  message,
+  action,
+}: EmptyStateProps): ReactNode {
+  const { colors } = useTheme();
+  const { background, foreground } = TONES[tone];
+  return (
+    <Column gap="lg" style={styles.container}>
+      <View style={[styles.illustration, { backgroundColor: colors[background] }]}>
+        <Icon name={icon} size="illustration" color={foreground} />
+      </View>
+      <Column gap="xs">
+        <AppText role="heading" variant="heading" isCentered>
+          {title}
+        </AppText>
+        {message !== undefined && (
+          <AppText color="textSecondary" isCentered>
+            {message}
+          </AppText>
+        )}
+      </Column>
+      {action && <Button {...action} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xxxl,
+  },
+  illustration: {
+    paddingHorizontal: spacing.xxxl,
+    paddingVertical: spacing.lg,
+    borderRadius: radii.card,
+  },
+});

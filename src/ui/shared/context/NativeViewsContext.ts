@@ -1,0 +1,24 @@
+import type { ComponentType } from 'react';
+
+import { createRequiredContext } from './createRequiredContext';
+
+/** Every Date here is read by its fields in the device's time zone. */
+export interface DateTimePickerProps {
+  isOpen: boolean;
+  /** birthDate is a date picker in which a distant year is quick to reach. */
+  mode: 'date' | 'birthDate' | 'time';
+  title: string;
+  initialValue: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onConfirm: (value: Date) => void;
+  onClose: () => void;
+}
+
+/** Views that need native code. An entry point supplies them. */
+export interface NativeViews {
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
+
+export const [NativeViewsContext, useNativeViews] =
+  createRequiredContext<NativeViews>('NativeViewsContext');

@@ -1,0 +1,90 @@
+import {
+  parseCalendarDate,
+  parseTimeOfDay,
+  toCalendarDate,
+  toZonedDate,
+  type CalendarDate,
+  type TimeOfDay,
+} from '@domain/dates';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../context/ServicesContext';
+
+const KM_PER_MILE = 1.609344;
+const RELATIVE_DAYS_BY_OFFSET: Partial<Record<number, 'yesterday' | 'today' | 'tomorrow'>> = {
+  [-1]: 'yesterday',
+  0: 'today',
+  1: 'tomorrow',
+};
+
+interface Formatters {
+  /** "6:30 PM" or "18:30", as the device is set. */
+  formatTime: (time: Date | TimeOfDay) => string;
+  /** "Fri, Jan 8", with the year when it is not the current one. */
+  formatDate: (date: CalendarDate) => string;
+  /** "Today", "Tomorrow" or "Yesterday"; undefined for any other day. */
+  formatRelativeDay: (date: CalendarDate, today: CalendarDate) => string | undefined;
+  /** "today at 7:00 PM" or "Sun, Jan 31 at 4:00 PM", in the device's time zone. */
+  formatInstant: (instant: Date | string) => string;
+  /** "1.2 mi" or "25 km", as the device is set. */
+  formatDistance: (distanceKm: number) => string;
+}
+
+function findRelativeDay(
+  date: CalendarDate,
+  today: CalendarDate,
+): (typeof RELATIVE_DAYS_BY_OFFSET)[number] {
+  return RELATIVE_DAYS_BY_OFFSET[
+    differenceInCalendarDays(parseCalendarDate(date), parseCalendarDate(today))
+  ];
+}
+
+export function useFormatters(): Formatters {
+  const { t } = useTranslation();
+  const { clock, deviceLocale } = useServices();
+
+  const toDeviceDate = (instant: Date): Date =>
+    toZonedDate(instant, deviceLocale.getUtcOffsetMinutes(instant));
+
+  function formatTime(time: Date | TimeOfDay): string {
+    return format(
+      typeof time === 'string' ? parseTimeOfDay(time) : time,
+      deviceLocale.uses24HourClock() ? 'HH:mm' : 'h:mm a',
+    );
+  }
+
+  function formatDate(date: CalendarDate): string {
+    const day = parseCalendarDate(date);
+    return format(
+      day,
+      day.getFullYear() === clock.now().getFullYear() ? 'EEE, MMM d' : 'EEE, MMM d, yyyy',
+    );
+  }
+
+  return {
+    formatTime,
+    formatDate,
+    formatRelativeDay(date, today) {
+      const relativeDay = findRelativeDay(date, today);
+      return relativeDay && t(`common.${relativeDay}`);
+    },
+    formatInstant(instant) {
+      const deviceDate = toDeviceDate(new Date(instant));
+      const date = toCalendarDate(deviceDate);
+      const relativeDay = findRelativeDay(date, toCalendarDate(toDeviceDate(clock.now())));
+      return t(`common.dayAndTime.${relativeDay ?? 'other'}`, {
+        date: formatDate(date),
+        time: formatTime(deviceDate),
+      });
+    },
+    formatDistance(distanceKm) {
+      const isMetric = deviceLocale.usesMetricSystem();
+      const distance = isMetric ? distanceKm : distanceKm / KM_PER_MILE;
+      return t(isMetric ? 'common.kilometers' : 'common.miles', {
+        distance: Number(distance.toFixed(distance < 10 ? 1 : 0)),
+      });
+    },
+  };
+}

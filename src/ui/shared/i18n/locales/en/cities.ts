@@ -1,0 +1,16 @@
+export const cities = {
+  title: 'Choose a city',
+  fieldLabel: 'City',
+  required: 'Choose a city.',
+  searchLabel: 'Search cities',
+  resultsHeading: 'Cities',
+  countHeading: 'Upcoming matches',
+  matchCount_zero: 'None yet',
+  matchCount_one: '{{count}} match',
+  matchCount_other: '{{count}} matches',
+  cappedMatchCount: '{{max}}+ matches',
+  promptTitle: 'Where do you want to play?',
+  promptMessage: 'Search for any town or city in the world.',
+  noResultsTitle: 'No city found',
+  noResultsMessage: 'Check the spelling, or try a larger town nearby.',
+} as const;

@@ -1,0 +1,4 @@
+export const discover = {
+  title: 'Discover',
+  emptyTitle: 'No matches in this area — create one',
+} as const;

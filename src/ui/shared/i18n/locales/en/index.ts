@@ -1,0 +1,10 @@
+export { auth } from './auth';
+export { cities } from './cities';
+export { common } from './common';
+export { discover } from './discover';
+export { matchCard } from './matchCard';
+export { matchDetail } from './matchDetail';
+export { matchForm } from './matchForm';
+export { myMatches } from './myMatches';
+export { profile } from './profile';
+export { venues } from './venues';

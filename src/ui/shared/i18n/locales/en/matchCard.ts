@@ -1,0 +1,20 @@
+export const matchCard = {
+  distanceFromCenter: '{{distance}} from center',
+  spotsLeft: '{{freeSpotCount}} of {{capacity}} spots left',
+  fullJoinWaitlist: 'Full, join the waitlist',
+  full: 'Full, {{capacity}} players',
+  playerCount_one: '{{count}} player',
+  playerCount_other: '{{count}} players',
+  matchCount_one: '{{count}} match',
+  matchCount_other: '{{count}} matches',
+  states: {
+    organizing: 'Organizing',
+    organized: 'Organized',
+    confirmed: 'Confirmed',
+    completed: 'Completed',
+    waitlisted: 'Waitlist #{{position}}',
+    requested: 'Requested',
+    removed: 'Removed',
+    cancelled: 'Cancelled',
+  },
+} as const;

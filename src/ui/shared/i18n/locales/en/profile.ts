@@ -1,0 +1,15 @@
+export const profile = {
+  title: 'Profile',
+  setupTitle: 'Set up your profile',
+  setupSubmit: 'Find matches',
+  editTitle: 'Edit profile',
+  editSubmit: 'Save changes',
+  displayName: 'Name',
+  displayNamePlaceholder: 'What teammates call you',
+  position: 'Position',
+  level: 'Level',
+  cityHint: 'Other players see your city, never your location.',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out of Sidefoot?',
+  signOutMessage: 'Your account and matches stay. What is saved on this phone is cleared.',
+} as const;

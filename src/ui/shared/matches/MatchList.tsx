@@ -1,0 +1,56 @@
+import { buildMatchListRows } from '@domain/matchListRows';
+import type { Match } from '@sidefoot/api-contract';
+import type { Coordinates } from '@sidefoot/api-contract/distance';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PagedList } from '../components/PagedList';
+import { QueryContent } from '../components/QueryContent';
+import type { PagedQuery } from '../hooks/usePagedQuery';
+import { spacing } from '../theme';
+import { DayHeading } from './DayHeading';
+import { MatchCard } from './MatchCard';
+import { MatchListSkeleton } from './MatchListSkeleton';
+
+interface MatchListProps {
+  query: PagedQuery<Match>;
+  cityCenter?: Coordinates;
+  emptyState: ReactElement;
+}
+
+/** Match cards under day headings. */
+export function MatchList({ query, cityCenter, emptyState }: MatchListProps): ReactNode {
+  const rows = useMemo(() => buildMatchListRows(query.data ?? []), [query.data]);
+  // The next page can add matches to the last day, so its count is not known yet.
+  const incompleteDay = query.hasNextPage
+    ? rows.filter(row => row.type === 'day').at(-1)
+    : undefined;
+
+  return (
+    <QueryContent query={query} skeleton={<MatchListSkeleton />}>
+      {() => (
+        <PagedList
+          query={query}
+          data={rows}
+          keyExtractor={row => row.key}
+          getItemType={row => row.type}
+          ListEmptyComponent={emptyState}
+          renderItem={({ item: row, index }) => (
+            <View style={[styles.row, row.type === 'day' && index > 0 && styles.laterDay]}>
+              {row.type === 'day' ? (
+                <DayHeading day={row} showsCount={row !== incompleteDay} />
+              ) : (
+                <MatchCard match={row.match} cityCenter={cityCenter} />
+              )}
+            </View>
+          )}
+        />
+      )}
+    </QueryContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: spacing.sm },
+  laterDay: { paddingTop: spacing.sm },
+});

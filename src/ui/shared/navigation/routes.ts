@@ -1,0 +1,43 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { City, VerifyBody } from '@sidefoot/api-contract';
+
+export type MainTabParamList = {
+  Discover: undefined;
+  MyMatches: undefined;
+  Profile: undefined;
+};
+
+export type RootStackParamList = {
+  // Sign-in
+  Welcome: undefined;
+  EmailSignIn: undefined;
+  VerifyCode: { email: string };
+  AgeGate: { credentials: VerifyBody };
+
+  // Profile
+  ProfileSetup: undefined;
+  EditProfile: undefined;
+
+  MainTabs: NavigatorScreenParams<MainTabParamList> | undefined;
+
+  // Pickers: pickerId identifies the screen that receives the result (see pickers.ts).
+  CityPicker: { pickerId: string };
+  VenuePicker: { pickerId: string; city: City };
+  NewVenue: { pickerId: string; city: City; name: string };
+
+  // Matches
+  MatchDetail: { matchId: string };
+  CreateMatch: { city: City };
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
