@@ -1,0 +1,6 @@
+import type { AppServices } from '@data/appServices';
+
+/** What the dev controls operate on: the running app's services and its stand-ins. */
+export interface DevApp {
+  services: AppServices;
+}

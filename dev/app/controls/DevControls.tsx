@@ -1,0 +1,14 @@
+import { Column } from '@ui/shared/components/Stack';
+import type { ReactNode } from 'react';
+
+import type { DevApp } from '../DevApp';
+import { SignInControls } from './SignInControls';
+
+/** The controls that debug builds and the browser preview share. */
+export function DevControls({ devApp }: { devApp: DevApp }): ReactNode {
+  return (
+    <Column gap="md">
+      <SignInControls services={devApp.services} />
+    </Column>
+  );
+}

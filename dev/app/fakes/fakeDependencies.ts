@@ -1,0 +1,40 @@
+import type { AppDependencies } from '@domain/AppDependencies';
+import type { KeyValueStorage } from '@domain/KeyValueStorage';
+import type { SecureStorage } from '@domain/SecureStorage';
+
+import { FakeNetworkMonitor } from './FakeNetworkMonitor';
+import { FakePermissions } from './FakePermissions';
+
+/** A stand-in for every device interface, for the browser preview and the screen tests. */
+export interface FakeDependencies extends AppDependencies {
+  networkMonitor: FakeNetworkMonitor;
+  permissions: FakePermissions;
+}
+
+function createFakeSecureStorage(storage: KeyValueStorage): SecureStorage {
+  return {
+    getSecret: key => storage.getItem(`secret:${key}`),
+    setSecret: (key, value) => storage.setItem(`secret:${key}`, value),
+    removeSecret: key => storage.removeItem(`secret:${key}`),
+  };
+}
+
+export function createFakeDependencies(
+  apiUrl: string,
+  keyValueStorage: KeyValueStorage,
+): FakeDependencies {
+  return {
+    apiUrl,
+    clock: { now: () => new Date() },
+    deviceLocale: {
+      uses24HourClock: () => false,
+      usesMetricSystem: () => false,
+      getUtcOffsetMinutes: instant => -instant.getTimezoneOffset(),
+    },
+    errorReporter: { reportError: error => console.error(error) },
+    keyValueStorage,
+    networkMonitor: new FakeNetworkMonitor(),
+    permissions: new FakePermissions(),
+    secureStorage: createFakeSecureStorage(keyValueStorage),
+  };
+}
