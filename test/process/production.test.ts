@@ -6,7 +6,7 @@ import { addDays, format } from 'date-fns';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 
 import { createTemporaryDatabase, dropDatabase } from '../../dev/server/databaseAdmin';
-import { startProductionServer, type ProductionServer } from './productionServer';
+import { startProductionServer, type ProductionServer } from '../../dev/server/productionServer';
 import { startSmtpServer } from './smtpServer';
 
 const databaseUrl = await createTemporaryDatabase('test');

@@ -1,0 +1,29 @@
+import type { KeyValueStorage } from '@domain/KeyValueStorage';
+
+import { createFakeDependencies } from '../../dev/app/fakes/fakeDependencies';
+import { FakeClock } from '../FakeClock';
+import { serverUrl } from './remoteServer';
+
+const PORTLAND_WINTER_UTC_OFFSET_MINUTES = -480;
+
+export type TestDevice = ReturnType<typeof createTestDevice>;
+
+function createMemoryStorage(): KeyValueStorage {
+  const items = new Map<string, string>();
+  return {
+    getItem: async key => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async key => void items.delete(key),
+    getAllKeys: async () => [...items.keys()],
+  };
+}
+
+/** A phone with empty storage, whose clock equals the test server's. */
+export function createTestDevice({ utcOffsetMinutes = PORTLAND_WINTER_UTC_OFFSET_MINUTES } = {}) {
+  const fakes = createFakeDependencies(serverUrl, createMemoryStorage());
+  return {
+    ...fakes,
+    clock: new FakeClock(),
+    deviceLocale: { ...fakes.deviceLocale, getUtcOffsetMinutes: () => utcOffsetMinutes },
+  };
+}
