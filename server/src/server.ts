@@ -11,6 +11,7 @@ import { registerJsonParser } from './http/jsonParser';
 import { registerOpenApi } from './http/openApi';
 import { registerAuthRoutes } from './modules/auth/routes';
 import { registerCityRoutes } from './modules/cities/routes';
+import { registerDiscoverRoutes } from './modules/matches/discoverRoutes';
 import { registerMatchRoutes } from './modules/matches/routes';
 import { registerMembershipRoutes } from './modules/membership/routes';
 import { registerUserRoutes } from './modules/users/routes';
@@ -42,6 +43,7 @@ export async function buildServer(context: ServiceContext): Promise<FastifyInsta
 
   registerAuthRoutes(server, context);
   registerCityRoutes(server, context);
+  registerDiscoverRoutes(server, context);
   registerMatchRoutes(server, context);
   registerMembershipRoutes(server, context);
   registerUserRoutes(server, context);

@@ -2,6 +2,7 @@ export * from './auth';
 export * from './cities';
 export * from './common';
 export * from './constants';
+export * from './discover';
 export * from './errors';
 export * from './matches';
 export * from './membership';

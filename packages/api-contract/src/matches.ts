@@ -1,8 +1,6 @@
 import { z } from 'zod';
 
 import {
-  calendarDateSchema,
-  cityIdSchema,
   createIntegerSchema,
   createMultilineSchema,
   createPageSchema,
@@ -15,14 +13,12 @@ import {
 } from './common';
 import {
   CAPACITY,
-  DEFAULT_RADIUS_KM,
   DURATION_MINUTES,
   FEE_NOTE_LENGTH,
   MATCH_NOTES_LENGTH,
   MATCH_STATUSES,
   MATCH_TITLE_LENGTH,
   PARTICIPATION_STATES,
-  RADIUS_KM,
 } from './constants';
 import { venueSchema } from './venues';
 
@@ -97,21 +93,6 @@ export const createMatchBodySchema = z.object({
   feeNote: createSingleLineSchema(FEE_NOTE_LENGTH).nullish(),
 });
 export type CreateMatchBody = z.infer<typeof createMatchBodySchema>;
-
-export const discoverQuerySchema = pageQuerySchema.extend({
-  cityId: cityIdSchema,
-  radiusKm: z.coerce.number().min(RADIUS_KM.min).max(RADIUS_KM.max).default(DEFAULT_RADIUS_KM),
-  dateFrom: calendarDateSchema.optional(),
-  dateTo: calendarDateSchema.optional(),
-  levels: z
-    .string()
-    .max(20)
-    .transform(levels => levels.split(',').map(Number))
-    .pipe(z.array(skillLevelSchema))
-    .optional(),
-  hasSpots: z.stringbool().default(false),
-});
-export type DiscoverQuery = z.infer<typeof discoverQuerySchema>;
 
 export const myMatchesQuerySchema = pageQuerySchema.extend({
   period: z.enum(['upcoming', 'past']).default('upcoming'),

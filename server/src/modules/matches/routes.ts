@@ -1,6 +1,5 @@
 import {
   createMatchBodySchema,
-  discoverQuerySchema,
   idParamsSchema,
   matchDetailSchema,
   matchPageSchema,
@@ -12,19 +11,12 @@ import type { ServiceContext } from '../../context';
 import type { ApiServer } from '../../http/ApiServer';
 import { getIdempotencyKey } from '../../http/idempotency';
 import { createMatch } from './createMatch';
-import { discoverMatches } from './discoverMatches';
 import { getMatchDetail } from './getMatchDetail';
 import { joinMatch } from './joinMatch';
 import { leaveMatch } from './leaveMatch';
 import { listMyMatches } from './listMyMatches';
 
 export function registerMatchRoutes(server: ApiServer, context: ServiceContext): void {
-  server.get(
-    '/matches',
-    { schema: { querystring: discoverQuerySchema, response: { 200: matchPageSchema } } },
-    request => discoverMatches(context, request.userId, request.query),
-  );
-
   server.get(
     '/me/matches',
     { schema: { querystring: myMatchesQuerySchema, response: { 200: matchPageSchema } } },

@@ -1,0 +1,13 @@
+import { discoverQuerySchema, matchPageSchema } from '@sidefoot/api-contract';
+
+import type { ServiceContext } from '../../context';
+import type { ApiServer } from '../../http/ApiServer';
+import { discoverMatches } from './discoverMatches';
+
+export function registerDiscoverRoutes(server: ApiServer, context: ServiceContext): void {
+  server.get(
+    '/matches',
+    { schema: { querystring: discoverQuerySchema, response: { 200: matchPageSchema } } },
+    request => discoverMatches(context, request.userId, request.query),
+  );
+}
