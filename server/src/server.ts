@@ -16,6 +16,7 @@ import { registerMatchRoutes } from './modules/matches/routes';
 import { registerMembershipRoutes } from './modules/membership/routes';
 import { registerUserRoutes } from './modules/users/routes';
 import { registerVenueRoutes } from './modules/venues/routes';
+import { registerRealtime } from './realtime/registerRealtime';
 
 const MAX_BODY_BYTES = 64 * 1024;
 
@@ -40,6 +41,7 @@ export async function buildServer(context: ServiceContext): Promise<FastifyInsta
   await registerAccessControl(server, context);
   await registerOpenApi(server);
   registerHealthRoutes(server, context, eventSubscriber);
+  await registerRealtime(server, context, eventSubscriber);
 
   registerAuthRoutes(server, context);
   registerCityRoutes(server, context);

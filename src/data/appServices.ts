@@ -4,11 +4,13 @@ import { eraseAccountData } from './accountStorage';
 import { ApiClient } from './api/ApiClient';
 import { ConnectivityMonitor } from './api/ConnectivityMonitor';
 import { SessionStore } from './api/SessionStore';
+import { RealtimeClient } from './realtime/RealtimeClient';
 
 /** The dependencies, and the objects that live as long as the app. None of them needs React. */
 export interface AppServices extends AppDependencies {
   api: ApiClient;
   connectivityMonitor: ConnectivityMonitor;
+  realtime: RealtimeClient;
   sessionStore: SessionStore;
 }
 
@@ -24,5 +26,11 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
     }
   });
 
-  return { ...dependencies, api, connectivityMonitor, sessionStore };
+  return {
+    ...dependencies,
+    api,
+    connectivityMonitor,
+    realtime: new RealtimeClient(api),
+    sessionStore,
+  };
 }

@@ -6,5 +6,6 @@ export * from './discover';
 export * from './errors';
 export * from './matches';
 export * from './membership';
+export * from './socket';
 export * from './users';
 export * from './venues';

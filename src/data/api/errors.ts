@@ -3,10 +3,11 @@ import type { ErrorBody, ErrorCode } from '@sidefoot/api-contract';
 /** The server answered in its error format. */
 export class ApiError extends Error {
   constructor(
-    readonly status: number,
+    /** Null for an error that arrived over the socket. */
+    readonly status: number | null,
     readonly body: ErrorBody,
   ) {
-    super(`Request failed with ${status} ${body.code}`);
+    super(`Request failed (status=${status}, code=${body.code})`);
   }
 }
 

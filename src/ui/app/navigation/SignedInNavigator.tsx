@@ -8,6 +8,7 @@ import { sizes } from '@ui/shared/theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRealtimeConnection } from '../useRealtimeConnection';
 import { MainNavigator } from './MainNavigator';
 import { createModalOptions, Stack, STACK_OPTIONS } from './stack';
 
@@ -30,6 +31,7 @@ function ProfileSetupNavigator(): ReactNode {
 }
 
 export function SignedInNavigator(): ReactNode {
+  useRealtimeConnection();
   const userQuery = useCurrentUserQuery();
   if (userQuery.data) {
     return hasProfile(userQuery.data) ? <MainNavigator /> : <ProfileSetupNavigator />;

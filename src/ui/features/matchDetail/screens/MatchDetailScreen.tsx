@@ -1,6 +1,7 @@
 import { HeroScrollView } from '@ui/shared/components/HeroScrollView';
 import { OfflineBanner } from '@ui/shared/components/OfflineBanner';
 import { QueryContent } from '@ui/shared/components/QueryContent';
+import { useLiveUpdates } from '@ui/shared/hooks/useLiveUpdates';
 import { useRefreshControl } from '@ui/shared/hooks/useRefreshControl';
 import { useMatchQuery } from '@ui/shared/matches/useMatchQuery';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
@@ -18,6 +19,7 @@ import { WaitlistSection } from '../components/WaitlistSection';
 export function MatchDetailScreen({ route }: ScreenProps<'MatchDetail'>): ReactNode {
   const { matchId } = route.params;
   const query = useMatchQuery(matchId);
+  useLiveUpdates('match', matchId);
   const refreshControl = useRefreshControl(query.refetch);
 
   return (

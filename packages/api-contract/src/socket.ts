@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import { idSchema } from './common';
+import type { MatchStatus, ParticipationState } from './constants';
+import type { ErrorResponse } from './errors';
+
+export const frameSchema = z.object({
+  type: z.string().max(50),
+  payload: z.unknown().optional(),
+  requestId: z.union([z.string().max(100), z.number()]).optional(),
+});
+export type RequestId = z.infer<typeof frameSchema>['requestId'];
+
+/** A resource whose changes a client wants while it is on screen, although the user is not a member. */
+const topicSchema = z.object({ type: z.enum(['match']), id: idSchema });
+export type Topic = z.infer<typeof topicSchema>;
+
+export const CLIENT_PAYLOAD_SCHEMAS = {
+  'session.authenticate': z.object({ accessToken: z.string().max(200) }),
+  'session.ping': z.object({}).optional(),
+  'topic.subscribe': topicSchema,
+  'topic.unsubscribe': topicSchema,
+};
+
+export type ClientFrameType = keyof typeof CLIENT_PAYLOAD_SCHEMAS;
+export type ClientPayloads = {
+  [Type in ClientFrameType]: z.infer<(typeof CLIENT_PAYLOAD_SCHEMAS)[Type]>;
+};
+
+interface ServerPayloads {
+  'session.ready': { userId: string };
+  'request.ok': unknown;
+  'request.error': ErrorResponse;
+  'match.changed': { matchId: string };
+  'match.status': { matchId: string; status: MatchStatus };
+  'participation.changed': { matchId: string; userId: string; state: ParticipationState };
+}
+
+export type ServerFrame = {
+  [Type in keyof ServerPayloads]: {
+    type: Type;
+    payload: ServerPayloads[Type];
+    requestId?: RequestId;
+  };
+}[keyof ServerPayloads];

@@ -1,0 +1,53 @@
+import { sql } from 'kysely';
+
+import type { DatabaseContext } from '../context';
+import { hasNoBlockBetween } from '../modules/blocks/blockRule';
+
+export async function findRosterUserIds(
+  { database }: DatabaseContext,
+  matchId: string,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('participations')
+    .select('userId')
+    .where('matchId', '=', matchId)
+    .where('state', 'not in', ['left', 'removed'])
+    .execute();
+  return rows.map(row => row.userId);
+}
+
+export async function findOrganizerIds(
+  { database }: DatabaseContext,
+  matchId: string,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('matches')
+    .select('organizerId')
+    .where('id', '=', matchId)
+    .execute();
+  return rows.map(row => row.organizerId);
+}
+
+/** Returns those of userIds that have no block with actorId. */
+export async function filterUnblockedUserIds(
+  { database }: DatabaseContext,
+  actorId: string,
+  userIds: string[],
+): Promise<string[]> {
+  const { rows } = await sql<{ userId: string }>`
+    select user_id from unnest(${userIds}::uuid[]) as user_id
+    where ${hasNoBlockBetween(actorId, sql.ref('userId'))}`.execute(database);
+  return rows.map(row => row.userId);
+}
+
+export async function filterExistingSessionIds(
+  { database }: DatabaseContext,
+  sessionIds: string[],
+): Promise<Set<string>> {
+  const rows = await database
+    .selectFrom('sessions')
+    .select('id')
+    .where(sql<boolean>`id = any(${sessionIds})`)
+    .execute();
+  return new Set(rows.map(row => row.id));
+}

@@ -1,0 +1,72 @@
+import type { DomainEvent } from '../database/events';
+import { filterUnblockedUserIds, findOrganizerIds, findRosterUserIds } from './audienceRepository';
+import { CLOSE_CODES } from './closeCodes';
+import type { RealtimeContext } from './handleFrame';
+
+type EventOf<Type extends DomainEvent['type']> = Extract<DomainEvent, { type: Type }>;
+
+async function findMatchAudience(context: RealtimeContext, matchId: string): Promise<string[]> {
+  return [
+    ...(await findRosterUserIds(context, matchId)),
+    ...context.registry.listSubscriberIds(matchId),
+  ];
+}
+
+async function deliverMatchStatus(
+  context: RealtimeContext,
+  { type, ...payload }: EventOf<'match.status'>,
+): Promise<void> {
+  context.registry.sendToUsers(await findMatchAudience(context, payload.matchId), {
+    type,
+    payload,
+  });
+}
+
+/** Those who may not see this participation learn only that the match changed. */
+async function deliverParticipationChange(
+  context: RealtimeContext,
+  { type, ...payload }: EventOf<'participation.changed'>,
+): Promise<void> {
+  const { matchId, userId, state } = payload;
+  const audienceIds = await findMatchAudience(context, matchId);
+  const isPrivate = state === 'requested' || state === 'removed';
+  const viewerIds = [
+    userId,
+    ...(await filterUnblockedUserIds(
+      context,
+      userId,
+      isPrivate ? await findOrganizerIds(context, matchId) : audienceIds,
+    )),
+  ];
+  context.registry.sendToUsers(viewerIds, { type, payload });
+  context.registry.sendToUsers(
+    audienceIds.filter(id => !viewerIds.includes(id)),
+    { type: 'match.changed', payload: { matchId } },
+  );
+}
+
+function closeSessionSockets(
+  { registry }: RealtimeContext,
+  { userId, sessionId }: EventOf<'session.ended'>,
+): void {
+  for (const session of registry.listUserSessions(userId)) {
+    if (session.sessionId === sessionId) {
+      session.socket.close(CLOSE_CODES.unauthorized);
+    }
+  }
+}
+
+/** Sends an event to this process's sockets. Membership and blocks are checked here, at delivery. */
+export async function deliverEvent(context: RealtimeContext, event: DomainEvent): Promise<void> {
+  if (context.registry.isEmpty) {
+    return;
+  }
+  switch (event.type) {
+    case 'match.status':
+      return deliverMatchStatus(context, event);
+    case 'participation.changed':
+      return deliverParticipationChange(context, event);
+    case 'session.ended':
+      return closeSessionSockets(context, event);
+  }
+}
