@@ -10,4 +10,14 @@ export const TEST_LOGINS = {
     displayName: 'Maya R.',
     description: 'Free organizer',
   },
+  plus: {
+    email: 'plus@sidefoot.example',
+    displayName: 'Alex T.',
+    description: 'Plus member',
+  },
+  atLimit: {
+    email: 'limit@sidefoot.example',
+    displayName: 'Riley K.',
+    description: 'Free player at the limits',
+  },
 };

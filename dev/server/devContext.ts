@@ -5,9 +5,12 @@ import { createLogger } from '../../server/src/logger';
 import { systemClock } from '../../server/src/time/clock';
 import { getDevEnvironment } from './environment';
 import { FakeMailer } from './FakeMailer';
+import { DevStore } from './store/DevStore';
+import { createStoreSigner } from './store/StoreSigner';
 
 /** The server's dependencies, with a stand-in for each external service. */
 export interface DevContext extends ServiceContext {
+  devStore: DevStore;
   mailer: FakeMailer;
 }
 
@@ -16,11 +19,14 @@ export async function createDevContext(
 ): Promise<DevContext> {
   const config = parseConfig({ ...getDevEnvironment(), ...environmentOverrides });
   const logger = createLogger(config.LOG_LEVEL);
+  const storeSigner = await createStoreSigner();
   return {
     config,
     logger,
     database: await connectDatabase(config.DATABASE_URL, logger),
     clock: systemClock,
+    appStoreRootCertificate: storeSigner.rootCertificate,
+    devStore: new DevStore(storeSigner, config.APP_STORE_APP_ID),
     mailer: new FakeMailer(),
   };
 }

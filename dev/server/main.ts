@@ -4,6 +4,7 @@ import { buildDevServer } from './buildDevServer';
 import { createDevContext } from './devContext';
 import { FakeMailer } from './FakeMailer';
 import { prepareDevDatabase } from './prepareDevDatabase';
+import { loadStoredSubscriptions } from './store/storeActions';
 
 await runEntryPoint(async () => {
   await prepareDevDatabase();
@@ -11,6 +12,7 @@ await runEntryPoint(async () => {
     ...(await createDevContext()),
     mailer: new FakeMailer(mail => console.log(`Mail to ${mail.to}: ${mail.subject}`)),
   };
+  await loadStoredSubscriptions(context);
   const url = await serveUntilSignal(await buildDevServer(context), context);
   console.log(`API listening at ${url}`);
 });

@@ -21,6 +21,8 @@ const configSchema = databaseConfigSchema.extend({
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])))
     .default([]),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
+  APP_STORE_ALLOW_SANDBOX: z.stringbool().default(false),
+  APP_STORE_APP_ID: z.coerce.number().int().positive().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

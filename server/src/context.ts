@@ -16,5 +16,7 @@ export interface ServiceContext extends DatabaseContext {
   config: Config;
   logger: Logger;
   clock: Clock;
+  /** The only root under which a store transaction is trusted. */
+  appStoreRootCertificate: Buffer;
   mailer: Mailer;
 }

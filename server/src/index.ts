@@ -1,3 +1,4 @@
+import { APPLE_ROOT_CERTIFICATE } from './adapters/appleRootCertificate';
 import { createSmtpMailer } from './adapters/mailer';
 import { parseConfig } from './config';
 import { connectDatabase } from './database/connection';
@@ -16,6 +17,7 @@ await runEntryPoint(async () => {
     logger,
     database: await connectDatabase(config.DATABASE_URL, logger),
     clock: systemClock,
+    appStoreRootCertificate: APPLE_ROOT_CERTIFICATE,
     mailer: createSmtpMailer(config),
   };
   await assertDatabaseMigrated(context);

@@ -10,6 +10,7 @@ import { registerHealthRoutes } from './http/healthRoutes';
 import { registerJsonParser } from './http/jsonParser';
 import { registerOpenApi } from './http/openApi';
 import { registerAuthRoutes } from './modules/auth/routes';
+import { registerBillingRoutes } from './modules/billing/routes';
 import { registerCityRoutes } from './modules/cities/routes';
 import { registerDiscoverRoutes } from './modules/matches/discoverRoutes';
 import { registerMatchRoutes } from './modules/matches/routes';
@@ -44,6 +45,7 @@ export async function buildServer(context: ServiceContext): Promise<FastifyInsta
   await registerRealtime(server, context, eventSubscriber);
 
   registerAuthRoutes(server, context);
+  registerBillingRoutes(server, context);
   registerCityRoutes(server, context);
   registerDiscoverRoutes(server, context);
   registerMatchRoutes(server, context);

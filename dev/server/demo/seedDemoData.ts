@@ -1,11 +1,13 @@
 import type { DevContext } from '../devContext';
 import { createDemoMatch } from './matches';
 import { listDemoMatches } from './matchSchedule';
+import { seedMemberships } from './membership';
 import { createTestLogins } from './players';
 
 /** Creates the demo data through the real services, dated relative to the context's clock. */
 export async function seedDemoData(context: DevContext): Promise<void> {
   const loginIds = await createTestLogins(context);
+  await seedMemberships(context, loginIds);
   for (const demoMatch of listDemoMatches(loginIds)) {
     await createDemoMatch(context, demoMatch);
   }

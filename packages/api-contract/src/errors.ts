@@ -83,6 +83,17 @@ export const ERROR_DEFINITIONS = {
     message: 'Monthly creation allowance is exhausted',
     userMessage: 'You’ve used your free match creation this month.',
   },
+  invalid_transaction: {
+    status: 400,
+    message: 'Signed App Store data failed verification',
+    userMessage: 'We couldn’t verify this purchase. Contact support if you were charged.',
+  },
+  purchase_linked_to_other_account: {
+    status: 409,
+    message: 'originalTransactionId belongs to another user',
+    userMessage:
+      'This subscription belongs to another Sidefoot account. Sign in to that account to use it.',
+  },
 
   // Matches
   match_started: {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { instantSchema } from './common';
-import { PLANS } from './constants';
+import { BILLING_PERIODS, PLANS, RENEWAL_STATUSES } from './constants';
 
 export const membershipSchema = z.object({
   plan: z.enum(PLANS),
@@ -9,5 +9,9 @@ export const membershipSchema = z.object({
   joinsUsed: z.number(),
   createsUsed: z.number(),
   resetsAt: instantSchema,
+  /** Null on the free plan. */
+  subscription: z
+    .object({ billingPeriod: z.enum(BILLING_PERIODS), renewalStatus: z.enum(RENEWAL_STATUSES) })
+    .nullable(),
 });
 export type Membership = z.infer<typeof membershipSchema>;

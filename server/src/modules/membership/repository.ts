@@ -1,3 +1,6 @@
+import type { Membership } from '@sidefoot/api-contract';
+import type { NotNull } from 'kysely';
+
 import type { DatabaseContext } from '../../context';
 
 export type CounterColumn = 'joinsUsed' | 'createsUsed';
@@ -21,6 +24,23 @@ export function getUsage(
     .select(['planExpiresAt', 'joinsUsed', 'createsUsed'])
     .where('users.id', '=', userId)
     .executeTakeFirstOrThrow();
+}
+
+/** Finds the subscription that determines the user's planExpiresAt. */
+export async function findCurrentSubscription(
+  { database }: DatabaseContext,
+  userId: string,
+): Promise<Membership['subscription']> {
+  const subscription = await database
+    .selectFrom('subscriptions')
+    .select(['billingPeriod', 'renewalStatus'])
+    .where('userId', '=', userId)
+    .where('expiresAt', 'is not', null)
+    .orderBy('expiresAt', 'desc')
+    .limit(1)
+    .$narrowType<{ billingPeriod: NotNull; renewalStatus: NotNull }>()
+    .executeTakeFirst();
+  return subscription ?? null;
 }
 
 interface CounterIncrement {
