@@ -10,5 +10,6 @@ export const PERSISTED_CACHE_TTL_MS = 7 * 24 * 60 * 60_000;
 export const CACHE_POLICIES: Record<string, CachePolicy> = {
   currentUser: { staleTimeMs: 60_000, isPersisted: true },
   matches: { staleTimeMs: 0, isPersisted: true },
+  permissions: { staleTimeMs: 0, isPersisted: false },
   search: { staleTimeMs: 0, isPersisted: false },
 };
