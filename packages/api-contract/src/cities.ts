@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { cityIdSchema, searchQuerySchema } from './common';
+import { cityIdSchema, latitudeSchema, longitudeSchema, searchQuerySchema } from './common';
 
 export const citySchema = z.object({
   id: z.string(),
@@ -24,3 +24,4 @@ export type CityResultList = z.infer<typeof cityResultListSchema>;
 
 export const citySearchQuerySchema = z.object({ q: searchQuerySchema });
 export const cityParamsSchema = z.object({ id: cityIdSchema });
+export const nearestCityBodySchema = z.object({ lat: latitudeSchema, lon: longitudeSchema });

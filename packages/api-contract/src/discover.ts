@@ -2,10 +2,12 @@ import { z } from 'zod';
 
 import { calendarDateSchema, cityIdSchema, pageQuerySchema, skillLevelSchema } from './common';
 import { DEFAULT_RADIUS_KM, RADIUS_KM } from './constants';
+import { matchSchema } from './matches';
 
-export const discoverQuerySchema = pageQuerySchema.extend({
+export const matchSearchSchema = z.object({
   cityId: cityIdSchema,
   radiusKm: z.coerce.number().min(RADIUS_KM.min).max(RADIUS_KM.max).default(DEFAULT_RADIUS_KM),
+  /** Inclusive calendar days at the venue. */
   dateFrom: calendarDateSchema.optional(),
   dateTo: calendarDateSchema.optional(),
   levels: z
@@ -16,4 +18,14 @@ export const discoverQuerySchema = pageQuerySchema.extend({
     .optional(),
   hasSpots: z.stringbool().default(false),
 });
+export type MatchSearch = z.infer<typeof matchSearchSchema>;
+
+export const discoverQuerySchema = matchSearchSchema.extend(pageQuerySchema.shape);
 export type DiscoverQuery = z.infer<typeof discoverQuerySchema>;
+
+export const matchMapSchema = z.object({
+  items: z.array(matchSchema),
+  /** True when the search has more than MAX_MAP_MATCHES matches. */
+  isTruncated: z.boolean(),
+});
+export type MatchMap = z.infer<typeof matchMapSchema>;

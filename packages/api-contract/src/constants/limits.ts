@@ -22,6 +22,9 @@ export const MAX_CITY_RESULTS = 10;
 export const MAX_EXACT_MATCH_COUNT = 99;
 export const RADIUS_KM: Range = { min: 1, max: 50 };
 export const DEFAULT_RADIUS_KM = 25;
+export const MAX_NEARBY_CITIES = 3;
+/** The map shows this many of the soonest matches. */
+export const MAX_MAP_MATCHES = 200;
 export const VENUE_NAME_LENGTH: Range = { min: 2, max: 80 };
 export const VENUE_ADDRESS_LENGTH: Range = { min: 3, max: 200 };
 

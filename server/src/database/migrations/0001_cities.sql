@@ -19,12 +19,13 @@ create table cities (
   time_zone text not null,
   population integer not null,
   feature_code text not null,
-  search_name text not null,
+  search_name text collate "C" not null,
   -- Normalized names and codes of the region and the country.
   qualifiers text[] not null
 );
 create index cities_grid_cell_index on cities (grid_cell);
-create index cities_search_name_index on cities using gin (search_name gin_trgm_ops);
+create index cities_search_name_index on cities (search_name);
+create index cities_reversed_search_name_index on cities (reverse(search_name));
 
 -- Normalized names and alternate names.
 create table city_terms (

@@ -10,7 +10,8 @@ create table venues (
   has_pin boolean not null,
   city_id text collate "C" not null references cities,
   time_zone text not null,
-  match_count integer not null default 0
+  match_count integer not null default 0,
+  unique (id, lat, lon, grid_cell)
 );
 -- Hashed because normalization can expand the text past the size limit of an index row.
 create unique index venues_identity_index on venues (city_id, md5(search_name), md5(search_address));
@@ -19,7 +20,7 @@ create index venues_grid_cell_index on venues (grid_cell, match_count, id);
 create table matches (
   id uuid primary key default gen_random_uuid(),
   organizer_id uuid not null references users,
-  venue_id uuid not null references venues,
+  venue_id uuid not null,
   title text not null,
   start_utc timestamptz not null,
   -- The venue's wall clock as YYYY-MM-DDTHH:mm, which sorts and compares as text.
@@ -36,12 +37,17 @@ create table matches (
   lat float8 not null,
   lon float8 not null,
   grid_cell integer not null,
+  -- The cascade moves the matches of a venue that receives its pin later.
+  foreign key (venue_id, lat, lon, grid_cell) references venues (id, lat, lon, grid_cell)
+    on update cascade,
   hidden boolean not null default false,
   cancelled_at timestamptz,
   created_at timestamptz not null,
   check (confirmed_count between 0 and capacity)
 );
-create index matches_discover_index on matches (grid_cell, start_utc, id) include (lat, lon)
+-- Omits confirmed_count, so that a join writes no index entry.
+create index matches_discover_index on matches (grid_cell, start_utc, id)
+  include (lat, lon, organizer_id, skill_level, start_local)
   where cancelled_at is null and not hidden;
 create index matches_organizer_index on matches (organizer_id, start_utc);
 create index matches_venue_index on matches (venue_id, start_utc);

@@ -17,21 +17,31 @@ export function getGridCell({ lat, lon }: Coordinates): number {
   return toGridCell(getRowIndex(lat), getColumnIndex(lon));
 }
 
-/** Returns the cells of the circle's bounding box. */
-export function listGridCells(center: Coordinates, radiusKm: number): number[] {
+/** Returns half the height and half the width of the circle's bounding box, in degrees. */
+export function getDegreeSpans(
+  center: Coordinates,
+  radiusKm: number,
+): { latSpan: number; lonSpan: number } {
   const angularRadius = radiusKm / EARTH_RADIUS_KM;
-  const latSpan = toDegrees(angularRadius);
-  const lonSpan = toDegrees(
-    Math.asin(Math.min(1, Math.sin(angularRadius) / Math.cos(toRadians(center.lat)))),
-  );
+  return {
+    latSpan: toDegrees(angularRadius),
+    lonSpan: toDegrees(
+      Math.asin(Math.min(1, Math.sin(angularRadius) / Math.cos(toRadians(center.lat)))),
+    ),
+  };
+}
+
+/** Returns the cells of the circle's bounding box. The center's is first, where a capped count fills soonest. */
+export function listGridCells(center: Coordinates, radiusKm: number): number[] {
+  const { latSpan, lonSpan } = getDegreeSpans(center, radiusKm);
   const lastRowIndex = getRowIndex(center.lat + latSpan);
   const lastColumnIndex = getColumnIndex(center.lon + lonSpan);
 
-  const cells: number[] = [];
+  const cells = new Set([getGridCell(center)]);
   for (let row = getRowIndex(center.lat - latSpan); row <= lastRowIndex; row++) {
     for (let column = getColumnIndex(center.lon - lonSpan); column <= lastColumnIndex; column++) {
-      cells.push(toGridCell(row, column));
+      cells.add(toGridCell(row, column));
     }
   }
-  return cells;
+  return [...cells];
 }

@@ -1,4 +1,6 @@
 import type { DatabaseContext } from '../../context';
+import { getCountryName, listQualifiers } from './cityQualifiers';
+import { listCityTerms } from './cityTerms';
 import { getGridCell } from './geography';
 import {
   analyzeCityTables,
@@ -28,21 +30,12 @@ export interface CityRecord {
   featureCode: string;
 }
 
-const countryNames = new Intl.DisplayNames('en', { type: 'region' });
-const shortCountryNames = new Intl.DisplayNames('en', { type: 'region', style: 'short' });
-
-function normalizeDistinct(texts: string[]): string[] {
-  return [...new Set(texts.map(normalizeSearchText))].filter(text => text !== '');
-}
-
 function toCityRow(city: CityRecord): CityRow {
-  const country = countryNames.of(city.countryCode) ?? city.countryCode;
-  const shortCountry = shortCountryNames.of(city.countryCode) ?? country;
   return {
     id: city.id,
     name: city.name,
     region: city.region,
-    country,
+    country: getCountryName(city.countryCode),
     lat: city.lat,
     lon: city.lon,
     gridCell: getGridCell(city),
@@ -50,21 +43,14 @@ function toCityRow(city: CityRecord): CityRow {
     population: city.population,
     featureCode: city.featureCode,
     searchName: normalizeSearchText(city.name),
-    qualifiers: normalizeDistinct([
-      city.region,
-      city.regionCode,
-      country,
-      shortCountry,
-      city.countryCode,
-    ]),
+    qualifiers: listQualifiers(city),
   };
 }
 
 function toTermRows(city: CityRecord): CityTermRow[] {
-  return normalizeDistinct([city.name, ...city.alternateNames]).map((term, index) => ({
-    term,
+  return listCityTerms(city).map(term => ({
+    ...term,
     cityId: city.id,
-    isAlternate: index > 0,
     population: city.population,
   }));
 }

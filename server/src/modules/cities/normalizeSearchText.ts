@@ -31,3 +31,17 @@ export function normalizeSearchText(text: string): string {
       .trim()
   );
 }
+
+export function normalizeDistinct(texts: string[]): string[] {
+  return [...new Set(texts.map(normalizeSearchText))].filter(text => text !== '');
+}
+
+export function removeSpaces(text: string): string {
+  return text.replaceAll(' ', '');
+}
+
+/** Returns "nsw" for "New South Wales", and '' for a single word. */
+export function getInitials(text: string): string {
+  const words = normalizeSearchText(text).split(' ');
+  return words.length > 1 ? words.map(([letter]) => letter).join('') : '';
+}

@@ -1,68 +1,115 @@
 import getEditDistance from 'damerau-levenshtein';
 
-import { listQuerySplits } from './queryVariants';
+import { removeSpaces } from './normalizeSearchText';
+import type { QuerySplit } from './queryVariants';
 import type { CityCandidate } from './searchRepository';
 
 // A score is log10(population) plus these terms, so -1 weighs as much as a tenth of the population.
-const WHOLE_TERM_SCORES = { base: 0.5, alternateName: -1.5, perEdit: -1.5 };
-const PREFIX_SCORES = { base: 0, alternateName: -2, perEdit: -2.5 };
-const UNFINISHED_QUALIFIER_SCORE = -1;
-const UNMATCHED_QUALIFIER_SCORE = -4;
+/** Indexed by the typed length: a short text is more often an unfinished name than a whole one. */
+const SHORT_WHOLE_NAME_SCORES = [0, 0, 1, 1, 1.6];
+const WHOLE_NAME_SCORE = 2.2;
+const WHOLE_ALTERNATE_NAME_SCORE = -1.5;
+const ALTERNATE_PREFIX_SCORE = -2;
+/** Added to the score of a whole name: "Frankfurt" for Frankfurt am Main. */
+const OMITTED_WORDS_SCORE = -1;
+const EDIT_SCORE = -3.2;
+const INEXACT_QUALIFIER_SCORE = -2;
+const UNMATCHED_QUALIFIER_SCORE = -9;
 /** Some administrative seats have a recorded population of 0. */
 const MIN_SCORED_POPULATION = 500;
+
+export const MIN_ONE_EDIT_LENGTH = 4;
+export const MIN_TWO_EDIT_LENGTH = 7;
 
 export interface RankedCity {
   cityId: string;
   score: number;
 }
 
+function getMaxEditCount({ length }: string): number {
+  return Number(length >= MIN_ONE_EDIT_LENGTH) + Number(length >= MIN_TWO_EDIT_LENGTH);
+}
+
+/** Returns Infinity for more than maxEditCount edits. */
+function countEdits(typedText: string, text: string, maxEditCount: number): number {
+  if (Math.abs(typedText.length - text.length) > maxEditCount) {
+    return Infinity;
+  }
+  const { steps } = getEditDistance(typedText, text);
+  return steps <= maxEditCount ? steps : Infinity;
+}
+
 function scoreName(name: string, { term, isAlternate }: CityCandidate): number {
-  const scoreAgainst = (text: string, scores: typeof PREFIX_SCORES): number =>
-    scores.base +
-    (isAlternate ? scores.alternateName : 0) +
-    scores.perEdit * getEditDistance(name, text).steps;
+  const compactName = removeSpaces(name);
+  const wholeScore =
+    (SHORT_WHOLE_NAME_SCORES[compactName.length] ?? WHOLE_NAME_SCORE) +
+    (isAlternate ? WHOLE_ALTERNATE_NAME_SCORE : 0);
+  const prefixScore = isAlternate ? ALTERNATE_PREFIX_SCORE : 0;
+  if (term === name || term === compactName) {
+    return wholeScore;
+  }
+  if (term.startsWith(name)) {
+    return term[name.length] === ' '
+      ? Math.max(prefixScore, wholeScore + OMITTED_WORDS_SCORE)
+      : prefixScore;
+  }
+  const maxEditCount = getMaxEditCount(name);
+  // An omitted or extra letter shifts the end of the typed prefix by one.
+  const prefixEditCounts = [-1, 0, 1]
+    .map(shift => name.length + shift)
+    .filter(prefixLength => prefixLength < term.length)
+    .map(prefixLength => countEdits(name, term.slice(0, prefixLength), maxEditCount));
   return Math.max(
-    scoreAgainst(term, WHOLE_TERM_SCORES),
-    // An omitted or extra letter shifts the end of the typed prefix by one.
-    ...[-1, 0, 1].map(shift => scoreAgainst(term.slice(0, name.length + shift), PREFIX_SCORES)),
+    wholeScore + EDIT_SCORE * countEdits(name, term, maxEditCount),
+    prefixScore + EDIT_SCORE * Math.min(...prefixEditCounts),
   );
 }
 
-function scoreQualifier(qualifier: string, { qualifiers }: CityCandidate): number {
-  if (qualifier === '') {
+/** typedText has no spaces. It can hold two qualifiers, such as a region and a country. */
+function scoreQualifier(typedText: string, qualifiers: string[]): number {
+  if (typedText === '') {
     return 0;
   }
-  const phrases = qualifiers.flatMap(first => [
-    first,
-    ...qualifiers.map(second => `${first} ${second}`),
-  ]);
-  if (phrases.includes(qualifier)) {
+  const endings = [
+    typedText,
+    ...qualifiers
+      .filter(first => typedText.startsWith(first))
+      .map(first => typedText.slice(first.length)),
+  ];
+  if (endings.some(ending => qualifiers.includes(ending))) {
     return 0;
   }
-  return phrases.some(phrase => phrase.startsWith(qualifier))
-    ? UNFINISHED_QUALIFIER_SCORE
-    : UNMATCHED_QUALIFIER_SCORE;
+  const isUnfinishedOrMistyped = (ending: string): boolean =>
+    qualifiers.some(
+      qualifier =>
+        qualifier.startsWith(ending) ||
+        (ending.length >= MIN_ONE_EDIT_LENGTH && countEdits(ending, qualifier, 1) === 1),
+    );
+  return endings.some(isUnfinishedOrMistyped) ? INEXACT_QUALIFIER_SCORE : UNMATCHED_QUALIFIER_SCORE;
 }
 
-/** Gives each city the score of its best term under the best split of the query, best city first. */
-export function rankCandidates(query: string, candidates: CityCandidate[]): RankedCity[] {
-  const splits = listQuerySplits(query);
-  const scoresByCityId = new Map<string, number>();
-  for (const candidate of candidates) {
-    const score =
-      Math.log10(Math.max(candidate.population, MIN_SCORED_POPULATION)) +
-      Math.max(
-        ...splits.map(
-          ({ name, qualifier }) =>
-            scoreName(name, candidate) + scoreQualifier(qualifier, candidate),
-        ),
-      );
-    scoresByCityId.set(
-      candidate.cityId,
-      Math.max(score, scoresByCityId.get(candidate.cityId) ?? -Infinity),
-    );
+/** Scores the candidate under the best split of the query. -Infinity means that none fits. */
+export function scoreCandidate(splits: QuerySplit[], candidate: CityCandidate): RankedCity {
+  const splitScores = splits.map(({ name, qualifier }) => {
+    const nameScore = scoreName(name, candidate);
+    return nameScore === -Infinity
+      ? nameScore
+      : nameScore + scoreQualifier(removeSpaces(qualifier), candidate.qualifiers);
+  });
+  return {
+    cityId: candidate.cityId,
+    score:
+      Math.log10(Math.max(candidate.population, MIN_SCORED_POPULATION)) + Math.max(...splitScores),
+  };
+}
+
+/** Keeps the best score of each city that fits the query, best city first. */
+export function rankCandidates(scoredCandidates: RankedCity[]): RankedCity[] {
+  const bestByCityId = new Map<string, RankedCity>();
+  for (const candidate of scoredCandidates) {
+    if (candidate.score > (bestByCityId.get(candidate.cityId)?.score ?? -Infinity)) {
+      bestByCityId.set(candidate.cityId, candidate);
+    }
   }
-  return [...scoresByCityId]
-    .map(([cityId, score]) => ({ cityId, score }))
-    .sort((first, second) => second.score - first.score);
+  return [...bestByCityId.values()].sort((first, second) => second.score - first.score);
 }

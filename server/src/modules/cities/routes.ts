@@ -1,14 +1,18 @@
 import {
   cityParamsSchema,
   cityResultListSchema,
+  cityResultSchema,
   citySchema,
   citySearchQuerySchema,
+  nearestCityBodySchema,
 } from '@sidefoot/api-contract';
 
 import type { ServiceContext } from '../../context';
 import type { ApiServer } from '../../http/ApiServer';
+import { getNearestCity } from './getNearestCity';
+import { listNearbyCities } from './listNearbyCities';
 import { searchCities } from './searchCities';
-import { getCity } from './service';
+import { getCityResult } from './service';
 
 export function registerCityRoutes(server: ApiServer, context: ServiceContext): void {
   const config = { isPublic: true };
@@ -24,7 +28,20 @@ export function registerCityRoutes(server: ApiServer, context: ServiceContext): 
 
   server.get(
     '/cities/:id',
-    { config, schema: { params: cityParamsSchema, response: { 200: citySchema } } },
-    request => getCity(context, request.params.id),
+    { config, schema: { params: cityParamsSchema, response: { 200: cityResultSchema } } },
+    request => getCityResult(context, request.params.id),
+  );
+
+  server.get(
+    '/cities/:id/nearby',
+    { config, schema: { params: cityParamsSchema, response: { 200: cityResultListSchema } } },
+    async request => ({ items: await listNearbyCities(context, request.params.id) }),
+  );
+
+  // A POST, so that no URL holds the coordinates.
+  server.post(
+    '/cities/nearest',
+    { config, schema: { body: nearestCityBodySchema, response: { 200: citySchema } } },
+    request => getNearestCity(context, request.body),
   );
 }

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { createTestMatch, sendRequest, setUpTestServer } from '../../../../test/server';
@@ -17,6 +18,21 @@ it.each([
   ['london uk', 'London', 'England'],
   ['Paris, Texas', 'Paris', 'Texas'],
   ['barcelnoa', 'Barcelona', 'Catalonia'],
+  ['LODZ', 'Łódź', 'Łódź Voivodeship'],
+  ['Москва', 'Moscow', 'Moscow'],
+  ['la', 'Los Angeles', 'California'],
+  ['N.Y.C.', 'New York City', 'New York'],
+  ['st. louis', 'St. Louis', 'Missouri'],
+  ['saint louis', 'St. Louis', 'Missouri'],
+  ['ft worth', 'Fort Worth', 'Texas'],
+  ['london on', 'London', 'Ontario'],
+  ['paris usa', 'Paris', 'Texas'],
+  ['san fran ca', 'San Francisco', 'California'],
+  ['portlnd maine', 'Portland', 'Maine'],
+  ['portland miane', 'Portland', 'Maine'],
+  ['amstred', 'Amsterdam', 'North Holland'],
+  ['filadelphia', 'Philadelphia', 'Pennsylvania'],
+  ['johanesbrug', 'Johannesburg', 'Gauteng'],
   ['hanoi', 'Hanoi', 'Hanoi'],
 ])('ranks first for %j: %s, %s', async (query, name, region) => {
   expect((await searchCities(query)).body.items[0]).toMatchObject({ name, region });
@@ -37,4 +53,12 @@ it.each(['', '   ', '⚽️', '%_\0'])('returns an empty list for %j', async que
 
 it('returns 400 for a query of 101 characters', async () => {
   expect((await searchCities('a'.repeat(101))).status).toBe(400);
+});
+
+it('answers 200 for any text', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.string({ unit: 'binary', maxLength: 50 }), async query => {
+      expect((await searchCities(query)).status).toBe(200);
+    }),
+  );
 });

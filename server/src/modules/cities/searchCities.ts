@@ -1,35 +1,97 @@
 import { MAX_CITY_RESULTS, type CityResult } from '@sidefoot/api-contract';
 
-import type { ServiceContext } from '../../context';
-import { normalizeSearchText } from './normalizeSearchText';
+import type { DatabaseContext, ServiceContext } from '../../context';
+import { normalizeSearchText, removeSpaces } from './normalizeSearchText';
 import { listOneEditVariants, listQuerySplits } from './queryVariants';
-import { rankCandidates, type RankedCity } from './rankCandidates';
-import { findCandidatesByTerm, findCandidatesByTrigram } from './searchRepository';
+import {
+  MIN_ONE_EDIT_LENGTH,
+  MIN_TWO_EDIT_LENGTH,
+  rankCandidates,
+  scoreCandidate,
+  type RankedCity,
+} from './rankCandidates';
+import {
+  findCandidatesByAffix,
+  findCandidatesByTerm,
+  type CityCandidate,
+} from './searchRepository';
 import { getCityResults } from './service';
 
-const EDITED_QUERY_LENGTH = { min: 4, max: 30 };
-const MIN_EDITED_PREFIX_LENGTH = 6;
-const MIN_TRIGRAM_QUERY_LENGTH = 8;
-/** The score of a prefix of the name of a town of 1,000 people. */
-const GOOD_SCORE = 3;
+const MAX_EDITED_NAME_LENGTH = 30;
+const MIN_EDITED_PREFIX_LENGTH = 5;
+const HEAD_SHARE = 0.6;
+/** Cities that score this far below the best one are noise. */
+const MAX_SCORE_GAP = 6;
 
-async function rankCities(context: ServiceContext, query: string): Promise<RankedCity[]> {
-  const allowsEdits =
-    query.length >= EDITED_QUERY_LENGTH.min && query.length <= EDITED_QUERY_LENGTH.max;
-  const variants = allowsEdits ? listOneEditVariants(query) : [];
-  const candidates = await findCandidatesByTerm(context, {
-    wholeTerms: [...listQuerySplits(query).map(split => split.name), ...variants],
-    prefix: query,
-    editedPrefixes: query.length >= MIN_EDITED_PREFIX_LENGTH ? variants : [],
+/** names holds the query, and the query without each possible qualifier. */
+type CandidateLookup = (
+  context: DatabaseContext,
+  query: string,
+  names: string[],
+) => Promise<CityCandidate[]>;
+
+function listTypoVariants(text: string, minLength: number): string[] {
+  return text.length >= minLength && text.length <= MAX_EDITED_NAME_LENGTH
+    ? listOneEditVariants(text)
+    : [];
+}
+
+const findAsTyped: CandidateLookup = (context, query, names) =>
+  findCandidatesByTerm(context, {
+    wholeTerms: [...names, ...names.map(removeSpaces)],
+    prefixes: [query],
   });
-  const rankedCities = rankCandidates(query, candidates);
-  if (
-    query.length < MIN_TRIGRAM_QUERY_LENGTH ||
-    rankedCities.some(city => city.score >= GOOD_SCORE)
-  ) {
-    return rankedCities;
+
+/** Also finds an unfinished name before a qualifier, such as "san fran ca". */
+const findWithOneTypo: CandidateLookup = (context, _query, names) =>
+  findCandidatesByTerm(context, {
+    wholeTerms: names.flatMap(name => listTypoVariants(name, MIN_ONE_EDIT_LENGTH)),
+    prefixes: names.slice(1),
+  });
+
+const findUnfinishedWithOneTypo: CandidateLookup = (context, query) =>
+  findCandidatesByTerm(context, {
+    wholeTerms: [],
+    prefixes: listTypoVariants(query, MIN_EDITED_PREFIX_LENGTH),
+  });
+
+/** Of two typos, either at most one is in the head of the name, or none is in its tail. */
+const findWithTwoTypos: CandidateLookup = async (context, _query, names) => {
+  const candidates: CityCandidate[] = [];
+  for (const name of names.filter(({ length }) => length >= MIN_TWO_EDIT_LENGTH)) {
+    const headLength = Math.floor(name.length * HEAD_SHARE);
+    const prefixes = listTypoVariants(name.slice(0, headLength), MIN_ONE_EDIT_LENGTH);
+    // Skips one letter, which a transposition can exchange with the last of the head.
+    const suffix = name.slice(headLength + 1);
+    candidates.push(...(await findCandidatesByAffix(context, { name, prefixes, suffix })));
   }
-  return rankCandidates(query, [...candidates, ...(await findCandidatesByTrigram(context, query))]);
+  return candidates;
+};
+
+/** Cheapest first. The search ends after a stage when a city has reached its sufficientScore. */
+const SEARCH_STAGES = [
+  { findCandidates: findAsTyped, sufficientScore: 5 },
+  { findCandidates: findWithOneTypo, sufficientScore: 4 },
+  { findCandidates: findUnfinishedWithOneTypo, sufficientScore: 1 },
+  { findCandidates: findWithTwoTypos, sufficientScore: -Infinity },
+];
+
+async function rankCities(context: DatabaseContext, query: string): Promise<RankedCity[]> {
+  const splits = listQuerySplits(query);
+  const names = splits.map(split => split.name);
+  let rankedCities: RankedCity[] = [];
+  for (const { findCandidates, sufficientScore } of SEARCH_STAGES) {
+    const candidates = await findCandidates(context, query, names);
+    rankedCities = rankCandidates([
+      ...rankedCities,
+      ...candidates.map(candidate => scoreCandidate(splits, candidate)),
+    ]);
+    const [best] = rankedCities;
+    if (best && best.score >= sufficientScore) {
+      return rankedCities.filter(city => city.score >= best.score - MAX_SCORE_GAP);
+    }
+  }
+  return [];
 }
 
 export async function searchCities(

@@ -1,12 +1,16 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import type { DatabaseContext } from '../../context';
 
 export const MAX_PRECOMPUTED_PREFIX_LENGTH = 3;
-const MAX_CANDIDATES_PER_LOOKUP = 40;
+const MAX_CANDIDATES_PER_LOOKUP = 30;
+const MAX_SIMILAR_CANDIDATES = 60;
 
-/** Orders terms as rankCandidates does: an alternate name counts as a hundredth of the population. */
+/** Orders terms as scoreCandidate does: an alternate name counts as a hundredth of the population. */
 export const TERM_WEIGHT = sql`(case when is_alternate then population / 100 else population end)`;
+
+/** pg parses JSON many times faster than an array literal. */
+const QUALIFIERS = sql`to_json(qualifiers) as qualifiers`;
 
 export interface CityCandidate {
   cityId: string;
@@ -16,58 +20,68 @@ export interface CityCandidate {
   qualifiers: string[];
 }
 
-export interface TermLookup {
+interface TermLookup {
   /** Every city with one of these terms is returned, since a qualifier can select the smallest. */
   wholeTerms: string[];
-  /** Only the largest cities are returned for each of these two. */
-  prefix: string;
-  editedPrefixes: string[];
+  /** Only the largest cities with one of these prefixes are returned. */
+  prefixes: string[];
 }
 
+/** A range, because LIKE uses an index only for a constant pattern. chr(1114111) is the last code point. */
+function startsWith(text: RawBuilder<unknown>, prefix: RawBuilder<unknown>): RawBuilder<boolean> {
+  return sql`${text} >= ${prefix} and ${text} < ${prefix} || chr(1114111)`;
+}
+
+/** The subselects hide the lengths of the arrays, so that PostgreSQL reuses one plan. */
 export async function findCandidatesByTerm(
   { database }: DatabaseContext,
-  lookup: TermLookup,
+  { wholeTerms, prefixes }: TermLookup,
 ): Promise<CityCandidate[]> {
-  const selectByPrefixes = (prefixes: string[]): unknown => sql`
-    select term, city_id, is_alternate
-    from unnest(${prefixes}::text[]) as prefix
-    cross join lateral (
-      -- OFFSET 0 keeps this a range scan per prefix.
-      select * from city_terms where term >= prefix and term < prefix || chr(1114111) offset 0
-    ) as terms
-    order by ${TERM_WEIGHT} desc limit ${sql.lit(MAX_CANDIDATES_PER_LOOKUP)}`;
-
-  const prefixMatches =
-    lookup.prefix.length <= MAX_PRECOMPUTED_PREFIX_LENGTH
-      ? sql`select term, city_id, is_alternate from city_prefixes where prefix = ${lookup.prefix}`
-      : selectByPrefixes([lookup.prefix]);
-
+  const shortPrefixes = prefixes.filter(({ length }) => length <= MAX_PRECOMPUTED_PREFIX_LENGTH);
+  const longPrefixes = prefixes.filter(({ length }) => length > MAX_PRECOMPUTED_PREFIX_LENGTH);
   const { rows } = await sql<CityCandidate>`
-    select city_id, term, is_alternate, population, qualifiers
+    select city_id, term, is_alternate, population, ${QUALIFIERS}
     from (
-      (select term, city_id, is_alternate from city_terms where term = any(${lookup.wholeTerms}))
-      union all (${prefixMatches})
-      union all (${selectByPrefixes(lookup.editedPrefixes)})
+      select term, city_id, is_alternate from city_terms
+      where term = any((select ${wholeTerms}::text[])::text[])
+      union all
+      select term, city_id, is_alternate from city_prefixes
+      where prefix = any((select ${shortPrefixes}::text[])::text[])
+      union all (
+        select term, city_id, is_alternate
+        from unnest((select ${longPrefixes}::text[])) as prefix
+        cross join lateral (
+          -- OFFSET 0 keeps this a range scan per prefix.
+          select * from city_terms where ${startsWith(sql`term`, sql`prefix`)} offset 0
+        ) as terms
+        order by ${TERM_WEIGHT} desc limit ${sql.lit(MAX_CANDIDATES_PER_LOOKUP)}
+      )
     ) as candidates
     join cities on cities.id = city_id`.execute(database);
   return rows;
 }
 
-export function findCandidatesByTrigram(
+/** Of the primary names with one of the prefixes or with the suffix, returns those most like `name`. */
+export async function findCandidatesByAffix(
   { database }: DatabaseContext,
-  query: string,
+  { name, prefixes, suffix }: { name: string; prefixes: string[]; suffix: string },
 ): Promise<CityCandidate[]> {
-  return database
-    .selectFrom('cities')
-    .select([
-      'id as cityId',
-      'searchName as term',
-      sql.lit(false).as('isAlternate'),
-      'population',
-      'qualifiers',
-    ])
-    .where(sql<boolean>`search_name % ${query}`)
-    .orderBy(sql`similarity(search_name, ${query})`, 'desc')
-    .limit(MAX_CANDIDATES_PER_LOOKUP)
-    .execute();
+  const { rows } = await sql<CityCandidate>`
+    select id as city_id, search_name as term, false as is_alternate, population, ${QUALIFIERS}
+    from cities
+    where id = any(array(
+      select id from (
+        select id, search_name from unnest((select ${prefixes}::text[])) as prefix
+        cross join lateral (
+          select id, search_name from cities where ${startsWith(sql`search_name`, sql`prefix`)} offset 0
+        ) as by_prefix
+        union
+        select id, search_name from cities
+        where ${startsWith(sql`reverse(search_name)`, sql`reverse(${suffix})`)}
+      ) as names
+      where abs(length(search_name) - length(${name})) <= 2
+      order by similarity(search_name, ${name}) desc
+      limit ${sql.lit(MAX_SIMILAR_CANDIDATES)}
+    ))`.execute(database);
+  return rows;
 }

@@ -1,4 +1,5 @@
 import type { City, CityResult } from '@sidefoot/api-contract';
+import type { Coordinates } from '@sidefoot/api-contract/distance';
 
 import type { ServiceContext } from '../../context';
 import { ApiError } from '../../http/ApiError';
@@ -19,6 +20,25 @@ export async function getCity(context: ServiceContext, cityId: string): Promise<
     );
   }
   return toCity(row, context.clock.now());
+}
+
+// Cities never change after the import. The centers of all of them would take about 15 MB.
+const centersByCityId = new Map<string, Coordinates>();
+
+export async function getCityCenter(context: ServiceContext, cityId: string): Promise<Coordinates> {
+  let center = centersByCityId.get(cityId);
+  if (!center) {
+    const { lat, lon } = await getCity(context, cityId);
+    center = { lat, lon };
+    centersByCityId.set(cityId, center);
+  }
+  return center;
+}
+
+export async function getCityResult(context: ServiceContext, cityId: string): Promise<CityResult> {
+  const city = await getCity(context, cityId);
+  const matchCounts = await countUpcomingMatches(context, [city], context.clock.now());
+  return { ...city, upcomingMatchCount: matchCounts.get(cityId) ?? 0 };
 }
 
 /** Returns the cities in the order of cityIds, each with its count of upcoming matches. */

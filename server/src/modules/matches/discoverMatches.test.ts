@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { beforeEach, expect, it } from 'vitest';
 
 import {
@@ -92,3 +94,51 @@ it('neither repeats nor skips matches with equal start times across pages', asyn
 it('returns 400 for a malformed cursor', async () => {
   expect((await discoverMatches({ cursor: 'not-a-cursor' })).status).toBe(400);
 });
+
+it('includes the first minute of dateFrom at a venue east of UTC', async () => {
+  const venue = await createTestVenue({ cityId: CITY_IDS.sydney });
+  await createTestMatch({ title: 'Midnight', venueId: venue.id, startLocal: '2027-01-12T00:00' });
+
+  expect(await discoverTitles({ cityId: CITY_IDS.sydney, dateFrom: '2027-01-12' })).toEqual([
+    'Midnight',
+  ]);
+});
+
+it('pages through equal start times in different grid cells', async () => {
+  const matchIds = [];
+  for (const lon of [-122.4, -122.6, -122.8, -122.4, -122.6, -122.8]) {
+    const venue = await createTestVenue({ lat: 45.52, lon });
+    matchIds.push((await createTestMatch({ venueId: venue.id })).id);
+  }
+
+  const pagedIds = [];
+  let cursor = '';
+  while (cursor !== null) {
+    const { body } = await discoverMatches({ limit: '1', cursor });
+    pagedIds.push(body.items[0].id);
+    cursor = body.nextCursor;
+  }
+
+  expect(pagedIds).toEqual(matchIds.sort());
+});
+
+it.each([
+  { matchCount: 200, isTruncated: false },
+  { matchCount: 201, isTruncated: true },
+])(
+  'maps 200 of $matchCount matches with isTruncated $isTruncated',
+  async ({ matchCount, isTruncated }) => {
+    await createTestMatch();
+    const row = await context.database.selectFrom('matches').selectAll().executeTakeFirstOrThrow();
+    const copies = Array.from({ length: matchCount - 1 }, () => ({ ...row, id: randomUUID() }));
+    await context.database.insertInto('matches').values(copies).execute();
+
+    const { body } = await sendRequest('GET /matches/map', {
+      user: await createTestUser(),
+      query: { cityId: CITY_IDS.portlandOregon },
+    });
+
+    expect(body.items).toHaveLength(200);
+    expect(body.isTruncated).toBe(isTruncated);
+  },
+);

@@ -1,8 +1,15 @@
-import type { DiscoverQuery, Match, Page } from '@sidefoot/api-contract';
+import {
+  MAX_MAP_MATCHES,
+  type DiscoverQuery,
+  type Match,
+  type MatchMap,
+  type MatchSearch,
+  type Page,
+} from '@sidefoot/api-contract';
 
 import type { ServiceContext } from '../../context';
 import { parsePageRequest, timeCursorSchema } from '../../http/paging';
-import { getCity } from '../cities/service';
+import { getCityCenter } from '../cities/service';
 import { findMatchesNear } from './discoverRepository';
 import { toMatchPage } from './matchView';
 
@@ -13,7 +20,17 @@ export async function discoverMatches(
 ): Promise<Page<Match>> {
   const now = context.clock.now();
   const pageRequest = parsePageRequest(timeCursorSchema, query);
-  const center = await getCity(context, query.cityId);
-  const rows = await findMatchesNear(context, { ...query, viewerId, center, now }, pageRequest);
+  const center = await getCityCenter(context, query.cityId);
+  const criteria = { ...query, viewerId, center, startsAfter: now };
+  const rows = await findMatchesNear(context, criteria, pageRequest);
   return toMatchPage(rows, pageRequest, now);
+}
+
+export async function getMatchMap(
+  context: ServiceContext,
+  viewerId: string,
+  search: MatchSearch,
+): Promise<MatchMap> {
+  const page = await discoverMatches(context, viewerId, { ...search, limit: MAX_MAP_MATCHES });
+  return { items: page.items, isTruncated: page.nextCursor !== null };
 }

@@ -1,59 +1,79 @@
-import type { DiscoverQuery } from '@sidefoot/api-contract';
+import {
+  DEFAULT_PAGE_SIZE,
+  MAX_MAP_MATCHES,
+  MAX_PAGE_SIZE,
+  type MatchSearch,
+} from '@sidefoot/api-contract';
 import type { Coordinates } from '@sidefoot/api-contract/distance';
+import { addHours } from 'date-fns/addHours';
+import { max } from 'date-fns/max';
 import { sql, type RawBuilder } from 'kysely';
 
 import type { DatabaseContext } from '../../context';
 import type { PageRequest, TimeCursor } from '../../http/paging';
 import { hasNoBlockBetween } from '../blocks/blockRule';
-import { listGridCells } from '../cities/geography';
+import { getDegreeSpans, listGridCells } from '../cities/geography';
+import { isListedMatch, isMatchInCircle } from '../cities/matchConditions';
 import { selectMatchViews, type MatchViewRow } from './matchViewRepository';
 
-interface MatchSearch extends Pick<
-  DiscoverQuery,
-  'radiusKm' | 'dateFrom' | 'dateTo' | 'levels' | 'hasSpots'
-> {
+/** Exceeds the UTC offset of every time zone. */
+const UTC_OFFSET_BOUND_HOURS = 15;
+/** PostgreSQL reuses a plan only for a literal limit, so rowLimit is rounded up to one of a few. */
+const SCAN_LIMITS = [DEFAULT_PAGE_SIZE + 1, MAX_PAGE_SIZE + 1, MAX_MAP_MATCHES + 1];
+
+export interface SearchCriteria extends Omit<MatchSearch, 'cityId'> {
   viewerId: string;
   center: Coordinates;
-  now: Date;
+  startsAfter: Date;
 }
 
-function buildSearchCondition(
-  search: MatchSearch,
-  after: TimeCursor | undefined,
-): RawBuilder<unknown> {
-  const { viewerId, center, radiusKm, now, dateFrom, dateTo, levels, hasSpots } = search;
+/** The one definition of a search result: true for a row of `matches` that the viewer's search lists. */
+export function isSearchResult(criteria: SearchCriteria): RawBuilder<boolean> {
+  const { viewerId, center, radiusKm, startsAfter, dateFrom, dateTo, levels, hasSpots } = criteria;
+  // start_local decides the day. The looser bounds on start_utc narrow the index range.
+  const earliestStart = dateFrom
+    ? max([startsAfter, addHours(new Date(dateFrom), -UTC_OFFSET_BOUND_HOURS)])
+    : startsAfter;
   const conditions = [
-    sql`cancelled_at is null and not hidden and start_utc > ${now}`,
-    sql`distance_km(${center.lat}, ${center.lon}, lat, lon) <= ${radiusKm}`,
-    hasNoBlockBetween(viewerId, sql.ref('organizerId')),
-    dateFrom && sql`left(start_local, 10) >= ${dateFrom}`,
-    dateTo && sql`left(start_local, 10) <= ${dateTo}`,
-    levels && sql`skill_level = any(${levels})`,
-    hasSpots && sql`confirmed_count < capacity`,
-    after && sql`(start_utc, id) > (${after.time}, ${after.id})`,
+    isListedMatch(earliestStart),
+    dateFrom && sql`left(matches.start_local, 10) >= ${dateFrom}`,
+    dateTo && sql`left(matches.start_local, 10) <= ${dateTo}`,
+    dateTo && sql`matches.start_utc < ${addHours(new Date(dateTo), 24 + UTC_OFFSET_BOUND_HOURS)}`,
+    levels && sql`array_position(${levels}::smallint[], matches.skill_level) is not null`,
+    hasSpots && sql`matches.confirmed_count < matches.capacity`,
+    isMatchInCircle({ ...center, ...getDegreeSpans(center, radiusKm), radiusKm }),
+    hasNoBlockBetween(viewerId, sql`matches.organizer_id`),
   ];
-  return sql.join(conditions.filter(Boolean), sql` and `);
+  return sql`(${sql.join(conditions.filter(Boolean), sql` and `)})`;
 }
 
 /** Reads at most one page from the index range of each grid cell, and merges those. */
-export function findMatchesNear(
+export async function findMatchesNear(
   context: DatabaseContext,
-  search: MatchSearch,
+  criteria: SearchCriteria,
   { after, rowLimit }: PageRequest<TimeCursor>,
 ): Promise<MatchViewRow[]> {
+  const scanLimit = sql.lit(SCAN_LIMITS.find(limit => limit >= rowLimit) ?? rowLimit);
+  // The index scan begins at startsAfter, so a later page moves it to just before the cursor.
+  const startsAfter = after
+    ? max([criteria.startsAfter, after.time.getTime() - 1])
+    : criteria.startsAfter;
+  const isAfterCursor = after ? sql`(start_utc > ${after.time} or id > ${after.id})` : sql`true`;
+  // The subselect hides the number of cells, which would make PostgreSQL plan every call.
   const pageIds = sql`
     select cell_page.id
-    from unnest(${listGridCells(search.center, search.radiusKm)}::integer[]) as cell
+    from unnest((select ${listGridCells(criteria.center, criteria.radiusKm)}::integer[])) as cell
     cross join lateral (
       select id, start_utc from matches
-      where grid_cell = cell and ${buildSearchCondition(search, after)}
-      order by start_utc, id limit ${rowLimit}
+      where grid_cell = cell and ${isSearchResult({ ...criteria, startsAfter })} and ${isAfterCursor}
+      order by start_utc, id limit ${scanLimit}
     ) as cell_page
-    order by cell_page.start_utc, cell_page.id limit ${rowLimit}`;
+    order by cell_page.start_utc, cell_page.id limit ${scanLimit}`;
 
-  return selectMatchViews(context, search.viewerId)
+  const rows = await selectMatchViews(context, criteria.viewerId)
     .where(sql<boolean>`matches.id = any(array(${pageIds}))`)
     .orderBy('startUtc')
     .orderBy('matches.id')
     .execute();
+  return rows.slice(0, rowLimit);
 }

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { DatabaseContext } from '../../context';
 import type { DB, Venues } from '../../database/schema';
 import type { PageRequest } from '../../http/paging';
-import { listGridCells } from '../cities/geography';
+import { getGridCell, listGridCells } from '../cities/geography';
 
 export type VenueRow = Omit<Venue, 'timeZoneLabel'> & { matchCount: number };
 
@@ -32,11 +32,15 @@ function selectVenues({
     ]);
 }
 
+/** In a transaction, the lock keeps the coordinates valid until a match has copied them. */
 export function findVenue(
   context: DatabaseContext,
   venueId: string,
 ): Promise<VenueRow | undefined> {
-  return selectVenues(context).where('venues.id', '=', venueId).executeTakeFirst();
+  return selectVenues(context)
+    .where('venues.id', '=', venueId)
+    .forKeyShare('venues')
+    .executeTakeFirst();
 }
 
 interface VenueSearch {
@@ -69,23 +73,45 @@ export function findVenuesNear(
   return query.orderBy('matchCount', 'desc').orderBy('venues.id', 'desc').limit(rowLimit).execute();
 }
 
-/** Returns the id of the new venue, or of the city's venue with the same normalized name and address. */
-export async function upsertVenue(
+/** Returns the new venue, or the city's venue with the same normalized name and address. */
+export async function findOrInsertVenue(
   { database }: DatabaseContext,
   venue: Insertable<Venues>,
-): Promise<string> {
-  const { id } = await database
+): Promise<Pick<Venue, 'id' | 'hasPin'>> {
+  await database
     .insertInto('venues')
     .values(venue)
-    // DO NOTHING would return no row.
-    .onConflict(conflict =>
-      conflict
-        .expression(sql`city_id, md5(search_name), md5(search_address)`)
-        .doUpdateSet({ timeZone: venue.timeZone }),
-    )
-    .returning('id')
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  return database
+    .selectFrom('venues')
+    .select(['id', 'hasPin'])
+    .where('cityId', '=', venue.cityId)
+    .where(sql<boolean>`md5(search_name) = md5(${venue.searchName})`)
+    .where(sql<boolean>`md5(search_address) = md5(${venue.searchAddress})`)
     .executeTakeFirstOrThrow();
-  return id;
+}
+
+/** Does nothing when the venue has a pin. A foreign key cascades the coordinates to its matches. */
+export async function addVenuePin(
+  { database }: DatabaseContext,
+  venueId: string,
+  pin: Coordinates,
+): Promise<void> {
+  // Lock the matches before the venue, as a match edit does, to avoid a deadlock with it.
+  await database
+    .selectFrom('matches')
+    .select('id')
+    .where('venueId', '=', venueId)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  await database
+    .updateTable('venues')
+    .set({ ...pin, gridCell: getGridCell(pin), hasPin: true })
+    .where('id', '=', venueId)
+    .where('hasPin', '=', false)
+    .execute();
 }
 
 export async function incrementVenueMatchCount(

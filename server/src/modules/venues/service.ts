@@ -17,7 +17,13 @@ import { getTimeZoneLabel } from '../../time/timeZones';
 import { getGridCell } from '../cities/geography';
 import { normalizeSearchText } from '../cities/normalizeSearchText';
 import { getCity } from '../cities/service';
-import { findVenue, findVenuesNear, upsertVenue, venueCursorSchema } from './repository';
+import {
+  addVenuePin,
+  findOrInsertVenue,
+  findVenue,
+  findVenuesNear,
+  venueCursorSchema,
+} from './repository';
 
 export { incrementVenueMatchCount } from './repository';
 
@@ -64,6 +70,7 @@ function assertPinNearCity(pin: Coordinates, city: City): void {
   }
 }
 
+/** A venue that exists already takes the pin if it has none, and otherwise keeps its own. */
 export async function createVenue(
   context: ServiceContext,
   { name, address, cityId, lat, lon }: CreateVenueBody,
@@ -71,22 +78,27 @@ export async function createVenue(
 ): Promise<Venue> {
   const city = await getCity(context, cityId);
   const location = { lat: lat ?? city.lat, lon: lon ?? city.lon };
+  const hasPin = lat !== undefined;
   assertPinNearCity(location, city);
 
   const venueId = await runTransaction(context, transaction =>
-    createResourceOnce(transaction, idempotencyKey, () =>
-      upsertVenue(transaction, {
+    createResourceOnce(transaction, idempotencyKey, async () => {
+      const venue = await findOrInsertVenue(transaction, {
         name,
         address,
         searchName: normalizeSearchText(name),
         searchAddress: normalizeSearchText(address),
         ...location,
         gridCell: getGridCell(location),
-        hasPin: lat !== undefined,
+        hasPin,
         cityId,
         timeZone: city.timeZone,
-      }),
-    ),
+      });
+      if (hasPin && !venue.hasPin) {
+        await addVenuePin(transaction, venue.id, location);
+      }
+      return venue.id;
+    }),
   );
   return getVenue(context, venueId);
 }
