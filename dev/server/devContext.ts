@@ -7,11 +7,13 @@ import { getDevEnvironment } from './environment';
 import { FakeMailer } from './FakeMailer';
 import { DevStore } from './store/DevStore';
 import { createStoreSigner } from './store/StoreSigner';
+import { FakePushSender } from './FakePushSender';
 
 /** The server's dependencies, with a stand-in for each external service. */
 export interface DevContext extends ServiceContext {
   devStore: DevStore;
   mailer: FakeMailer;
+  pushSender: FakePushSender;
 }
 
 export async function createDevContext(
@@ -28,5 +30,6 @@ export async function createDevContext(
     appStoreRootCertificate: storeSigner.rootCertificate,
     devStore: new DevStore(storeSigner, config.APP_STORE_APP_ID),
     mailer: new FakeMailer(),
+    pushSender: new FakePushSender(),
   };
 }

@@ -1,8 +1,23 @@
+import { createPrivateKey } from 'node:crypto';
+
 import { z } from 'zod';
 
 import { StartupError } from './startup';
 
 const commaSeparatedList = z.string().transform(list => list.split(',').map(item => item.trim()));
+
+/** The content of a .p8 file. Its line breaks may be written as \n. */
+const es256PrivateKey = z
+  .string()
+  .transform((pem, context) => {
+    try {
+      return createPrivateKey(pem.replaceAll('\\n', '\n'));
+    } catch {
+      context.addIssue('is not a PEM private key');
+      return z.NEVER;
+    }
+  })
+  .refine(key => key.asymmetricKeyDetails?.namedCurve === 'prime256v1', 'is not a P-256 key');
 
 const databaseConfigSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -24,6 +39,10 @@ const configSchema = databaseConfigSchema.extend({
   APP_STORE_ALLOW_SANDBOX: z.stringbool().default(false),
   APP_STORE_APP_ID: z.coerce.number().int().positive().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  APNS_TEAM_ID: z.string().optional(),
+  APNS_KEY_ID: z.string().optional(),
+  APNS_PRIVATE_KEY: es256PrivateKey.optional(),
+  APNS_TOPIC: z.string().optional(),
 });
 
 export type Config = z.infer<typeof configSchema>;

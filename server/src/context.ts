@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely';
 import type { Logger } from 'pino';
 
 import type { Mailer } from './adapters/mailer';
+import type { PushSender } from './adapters/pushSender';
 import type { Config } from './config';
 import type { DB } from './database/schema';
 import type { Clock } from './time/clock';
@@ -19,4 +20,6 @@ export interface ServiceContext extends DatabaseContext {
   /** The only root under which a store transaction is trusted. */
   appStoreRootCertificate: Buffer;
   mailer: Mailer;
+  /** Null when APNs is not configured. */
+  pushSender: PushSender | null;
 }

@@ -1,4 +1,5 @@
 import { APPLE_ROOT_CERTIFICATE } from './adapters/appleRootCertificate';
+import { createApnsPushSender } from './adapters/apns/createApnsPushSender';
 import { createSmtpMailer } from './adapters/mailer';
 import { parseConfig } from './config';
 import { connectDatabase } from './database/connection';
@@ -19,6 +20,7 @@ await runEntryPoint(async () => {
     clock: systemClock,
     appStoreRootCertificate: APPLE_ROOT_CERTIFICATE,
     mailer: createSmtpMailer(config),
+    pushSender: createApnsPushSender(config, logger),
   };
   await assertDatabaseMigrated(context);
   await serveUntilSignal(await buildServer(context), context);

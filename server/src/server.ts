@@ -15,6 +15,8 @@ import { registerCityRoutes } from './modules/cities/routes';
 import { registerDiscoverRoutes } from './modules/matches/discoverRoutes';
 import { registerMatchRoutes } from './modules/matches/routes';
 import { registerMembershipRoutes } from './modules/membership/routes';
+import { registerNotificationRoutes } from './modules/notifications/routes';
+import { registerPlayerRoutes } from './modules/players/routes';
 import { registerUserRoutes } from './modules/users/routes';
 import { registerVenueRoutes } from './modules/venues/routes';
 import { registerRealtime } from './realtime/registerRealtime';
@@ -50,6 +52,8 @@ export async function buildServer(context: ServiceContext): Promise<FastifyInsta
   registerDiscoverRoutes(server, context);
   registerMatchRoutes(server, context);
   registerMembershipRoutes(server, context);
+  registerNotificationRoutes(server, context);
+  registerPlayerRoutes(server, context);
   registerUserRoutes(server, context);
   registerVenueRoutes(server, context);
 

@@ -4,15 +4,32 @@ import type { ServiceContext } from './context';
 import type { JobHandlers, JobName } from './database/jobQueue';
 import { deleteExpiredIdempotencyKeys } from './http/idempotency';
 import { deleteExpiredCredentials } from './modules/auth/jobs';
+import { publishMatchCompletion, sendMatchReminder } from './modules/matches/jobs';
+import {
+  deleteExpiredPushes,
+  deliverNotification,
+  emailNotification,
+  retryPush,
+} from './modules/notifications/jobs';
 
 const WORKER_CONCURRENCY = 4;
 
 export const JOB_HANDLERS: JobHandlers = {
   deleteExpiredCredentials,
   deleteExpiredIdempotencyKeys,
+  deleteExpiredPushes,
+  deliverNotification,
+  emailNotification,
+  publishMatchCompletion,
+  retryPush,
+  sendMatchReminder,
 };
 
-const HOURLY_JOBS: JobName[] = ['deleteExpiredCredentials', 'deleteExpiredIdempotencyKeys'];
+const HOURLY_JOBS: JobName[] = [
+  'deleteExpiredCredentials',
+  'deleteExpiredIdempotencyKeys',
+  'deleteExpiredPushes',
+];
 
 function createTaskList(context: ServiceContext): TaskList {
   return Object.fromEntries(

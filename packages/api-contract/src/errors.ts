@@ -111,6 +111,26 @@ export const ERROR_DEFINITIONS = {
     message: 'Participation state is removed',
     userMessage: 'The organizer removed you from this match, so you can’t join it again.',
   },
+  not_organizer: {
+    status: 403,
+    message: 'userId is not the organizerId of the match',
+    userMessage: 'Only the organizer can do that.',
+  },
+  capacity_below_confirmed: {
+    status: 409,
+    message: 'capacity is less than confirmedCount',
+    userMessage: 'More players are already confirmed. Remove some before lowering the limit.',
+  },
+  participation_state_conflict: {
+    status: 409,
+    message: 'Participation state does not allow the action',
+    userMessage: 'The roster has changed. Check it and try again.',
+  },
+  player_unavailable: {
+    status: 409,
+    message: 'Player cannot be the target of the action',
+    userMessage: 'This player isn’t available.',
+  },
   organizer_cannot_leave: {
     status: 409,
     message: 'userId is the organizerId of the match',

@@ -8,5 +8,7 @@ export * from './errors';
 export * from './matches';
 export * from './membership';
 export * from './socket';
+export * from './notifications';
+export * from './players';
 export * from './users';
 export * from './venues';

@@ -8,6 +8,7 @@ export const EVENT_CHANNEL = 'sidefoot_events';
 /** A change that every server process hears about. It holds ids and states only: NOTIFY carries at most 8,000 bytes. */
 export type DomainEvent =
   | { type: 'match.status'; matchId: string; status: MatchStatus }
+  | { type: 'notification.new'; userId: string; notificationId: string }
   | { type: 'participation.changed'; matchId: string; userId: string; state: ParticipationState }
   | { type: 'session.ended'; userId: string; sessionId: string };
 

@@ -1,3 +1,4 @@
+import type { NotificationCategory, PushMessage } from '@sidefoot/api-contract';
 import { sql } from 'kysely';
 
 import type { ServiceContext } from '../context';
@@ -6,6 +7,19 @@ import type { ServiceContext } from '../context';
 export interface JobPayloads {
   deleteExpiredCredentials: object;
   deleteExpiredIdempotencyKeys: object;
+  deleteExpiredPushes: object;
+  deliverNotification: { notificationId: string };
+  emailNotification: { notificationId: string };
+  publishMatchCompletion: { matchId: string };
+  retryPush: {
+    userId: string;
+    sessionId: string;
+    category: NotificationCategory;
+    actorId: string | null;
+    message: PushMessage;
+    attemptNumber: number;
+  };
+  sendMatchReminder: { matchId: string; startUtc: string };
 }
 
 export type JobName = keyof JobPayloads;
@@ -31,4 +45,15 @@ export async function enqueueJob<Name extends JobName>(
     select 1 from graphile_worker.add_job(
       ${name}, ${JSON.stringify(payload)}::json, run_at => ${runAt}, job_key => ${jobKey ?? null}
     )`.execute(database);
+}
+
+/** Enqueues one immediate job for each payload, in one statement. */
+export async function enqueueJobs<Name extends JobName>(
+  { database, clock }: ServiceContext,
+  name: Name,
+  payloads: JobPayloads[Name][],
+): Promise<void> {
+  await sql`
+    select 1 from json_array_elements(${JSON.stringify(payloads)}::json) as payload,
+      graphile_worker.add_job(${name}, payload, run_at => ${clock.now()})`.execute(database);
 }

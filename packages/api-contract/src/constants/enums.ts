@@ -21,3 +21,24 @@ export const PARTICIPATION_STATES = [
   'removed',
 ] as const;
 export type ParticipationState = (typeof PARTICIPATION_STATES)[number];
+
+/** How a player appears to a viewer: `blocked` by the viewer, or `anonymous` after blocking the viewer. */
+export const PLAYER_VISIBILITIES = ['visible', 'blocked', 'anonymous'] as const;
+export type PlayerVisibility = (typeof PLAYER_VISIBILITIES)[number];
+
+export const NOTIFICATION_CATEGORIES = ['matchUpdates', 'chat', 'alerts', 'groups'] as const;
+export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
+
+export const NOTIFICATION_TYPES = [
+  'join_requested',
+  'player_confirmed',
+  'player_waitlisted',
+  'player_promoted',
+  'player_removed',
+  'player_left',
+  'match_changed',
+  'match_cancelled',
+  'match_handed_over',
+  'match_reminder',
+] as const;
+export type NotificationType = (typeof NOTIFICATION_TYPES)[number];

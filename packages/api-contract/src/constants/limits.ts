@@ -35,6 +35,13 @@ export const FEE_NOTE_LENGTH: Range = { min: 0, max: 100 };
 export const DURATION_MINUTES: Range = { min: 30, max: 240 };
 export const CAPACITY: Range = { min: 2, max: 30 };
 export const MAX_START_YEARS_AHEAD = 1;
+/** Applies once another player has joined, so that one match cannot serve as a weekly series. */
+export const MAX_START_SHIFT_DAYS = 14;
+export const REMINDER_LEAD_HOURS = 2;
+
+// Notifications and links
+export const APP_URL_SCHEME = 'sidefoot';
+export const MAX_EXACT_NOTIFICATION_COUNT = 99;
 
 // Allowances
 export const FREE_JOINS_PER_MONTH = 5;

@@ -26,6 +26,8 @@ create table matches (
   -- The venue's wall clock as YYYY-MM-DDTHH:mm, which sorts and compares as text.
   start_local text collate "C" not null,
   utc_offset_minutes integer not null,
+  -- The start_local that players first signed up for. Null until the match moves after a join.
+  anchor_start_local text,
   duration_min integer not null,
   capacity integer not null,
   confirmed_count integer not null default 0,

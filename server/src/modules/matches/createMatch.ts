@@ -7,6 +7,7 @@ import { consumeAllowance } from '../membership/allowances';
 import { lockPlayer } from '../users/service';
 import { getVenue, incrementVenueMatchCount } from '../venues/service';
 import { getMatchDetail } from './getMatchDetail';
+import { scheduleMatchJobs } from './jobs';
 import { resolveMatchSchedule } from './matchSchedule';
 import { insertMatch } from './repository';
 import { addParticipation } from './roster';
@@ -29,8 +30,9 @@ async function addMatch(
     organizerId,
     createdAt: now,
   });
-  await addParticipation(transaction, match.id, organizer, 'confirmed');
+  await addParticipation(transaction, match, organizer, 'confirmed');
   await incrementVenueMatchCount(transaction, venue.id);
+  await scheduleMatchJobs(transaction, match);
   return match.id;
 }
 

@@ -1,4 +1,4 @@
-import type { MatchDetail } from '@sidefoot/api-contract';
+import type { MatchDetail, RosterEntry } from '@sidefoot/api-contract';
 
 import type { ServiceContext } from '../../context';
 import { ApiError } from '../../http/ApiError';
@@ -17,6 +17,21 @@ function isEntryVisible(entry: RosterRow, viewerId: string, organizerId: string)
   );
 }
 
+function toRosterEntry({ participationId, ...row }: RosterRow): RosterEntry {
+  if (row.visibility !== 'anonymous') {
+    return { ...row, displayName: getPublicName(row.displayName) };
+  }
+  return {
+    userId: participationId,
+    displayName: 'Player',
+    photoUrl: null,
+    position: null,
+    skillLevel: null,
+    visibility: row.visibility,
+    state: row.state,
+  };
+}
+
 export async function getMatchDetail(
   context: ServiceContext,
   viewerId: string,
@@ -30,11 +45,11 @@ export async function getMatchDetail(
       { userMessage: 'This match is no longer available.' },
     );
   }
-  const roster = await findRoster(context, matchId);
+  const roster = await findRoster(context, viewerId, matchId);
   return {
     ...toMatch(match, context.clock.now()),
     roster: roster
       .filter(entry => isEntryVisible(entry, viewerId, match.organizerId))
-      .map(entry => ({ ...entry, displayName: getPublicName(entry.displayName) })),
+      .map(toRosterEntry),
   };
 }

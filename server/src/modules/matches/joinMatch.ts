@@ -40,7 +40,7 @@ async function findOrAddParticipation(
   }
 
   await consumeAllowance(transaction, user, 'join');
-  const participation = await addParticipation(transaction, matchId, user, getInitialState(match));
+  const participation = await addParticipation(transaction, match, user, getInitialState(match));
   return participation.id;
 }
 

@@ -36,6 +36,7 @@ export function toMatch(row: MatchViewRow, now: Date): Match {
     createdAt: row.createdAt.toISOString(),
     viewerState: row.viewerState,
     viewerWaitlistPosition: row.viewerWaitlistPosition,
+    pendingRequestCount: row.cancelledAt || row.startUtc <= now ? 0 : row.pendingRequestCount,
   };
 }
 

@@ -18,6 +18,7 @@ export interface MatchViewRow extends MatchRow {
   timeZone: string;
   viewerState: ParticipationState | null;
   viewerWaitlistPosition: number | null;
+  pendingRequestCount: number;
 }
 
 type MatchViewQuery = SelectQueryBuilder<DB, 'matches', MatchViewRow>;
@@ -28,6 +29,12 @@ const VIEWER_WAITLIST_POSITION = sql<number | null>`
     where waitlist.match_id = matches.id and waitlist.state = 'waitlisted'
       and waitlist.queue_order <= participations.queue_order
   ) end`;
+
+const PENDING_REQUEST_COUNT = sql<number>`
+  case when participations.user_id = matches.organizer_id then (
+    select count(*) from participations as requests
+    where requests.match_id = matches.id and requests.state = 'requested'
+  ) else 0 end`;
 
 export function selectMatchViews({ database }: DatabaseContext, viewerId: string): MatchViewQuery {
   return database
@@ -50,6 +57,7 @@ export function selectMatchViews({ database }: DatabaseContext, viewerId: string
       'venues.timeZone',
       'participations.state as viewerState',
       VIEWER_WAITLIST_POSITION.as('viewerWaitlistPosition'),
+      PENDING_REQUEST_COUNT.as('pendingRequestCount'),
     ]);
 }
 

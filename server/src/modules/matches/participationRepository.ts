@@ -3,9 +3,15 @@ import { sql, type Insertable, type Selectable } from 'kysely';
 
 import type { DatabaseContext } from '../../context';
 import type { Participations } from '../../database/schema';
+import { getPlayerVisibility } from '../blocks/playerVisibility';
+import type { MatchRow } from './repository';
 
 export type ParticipationRow = Selectable<Participations>;
-export type RosterRow = Omit<RosterEntry, 'displayName'> & { displayName: string | null };
+
+export interface RosterRow extends Omit<RosterEntry, 'displayName'> {
+  participationId: string;
+  displayName: string | null;
+}
 
 /** A literal, not a parameter, so that a prepared statement can use the partial index. */
 export const IS_CURRENT_PARTICIPATION = sql<boolean>`participations.state <> 'left'`;
@@ -51,11 +57,54 @@ export function findPromotableParticipations(
     .execute();
 }
 
-export function findRoster({ database }: DatabaseContext, matchId: string): Promise<RosterRow[]> {
+/** Finds the requested, confirmed and waitlisted participations. */
+export function findActiveParticipations(
+  { database }: DatabaseContext,
+  matchId: string,
+): Promise<ParticipationRow[]> {
+  return database
+    .selectFrom('participations')
+    .selectAll()
+    .where('matchId', '=', matchId)
+    .where(IS_CURRENT_PARTICIPATION)
+    .where('state', '<>', 'removed')
+    .execute();
+}
+
+/** Finds the users with an active participation, except the organizer. */
+export async function findOtherPlayerIds(
+  context: DatabaseContext,
+  match: MatchRow,
+): Promise<string[]> {
+  const participations = await findActiveParticipations(context, match.id);
+  return participations.map(({ userId }) => userId).filter(userId => userId !== match.organizerId);
+}
+
+export async function hasOtherPlayerEverJoined(
+  { database }: DatabaseContext,
+  match: MatchRow,
+): Promise<boolean> {
+  const participation = await database
+    .selectFrom('participations')
+    .select('id')
+    .where('matchId', '=', match.id)
+    .where('userId', '<>', match.organizerId)
+    .limit(1)
+    .executeTakeFirst();
+  return participation !== undefined;
+}
+
+export function findRoster(
+  { database }: DatabaseContext,
+  viewerId: string,
+  matchId: string,
+): Promise<RosterRow[]> {
   return database
     .selectFrom('participations')
     .innerJoin('users', 'users.id', 'participations.userId')
     .select(['userId', 'displayName', 'photoUrl', 'participations.position', 'skillLevel', 'state'])
+    .select('participations.id as participationId')
+    .select(getPlayerVisibility(viewerId, sql.ref('users.id')).as('visibility'))
     .where('matchId', '=', matchId)
     .where(IS_CURRENT_PARTICIPATION)
     .orderBy('queueOrder')

@@ -1,4 +1,4 @@
-import type { Insertable, Selectable } from 'kysely';
+import type { Insertable, Selectable, Updateable } from 'kysely';
 
 import type { DatabaseContext } from '../../context';
 import type { Matches } from '../../database/schema';
@@ -36,4 +36,46 @@ export function addToConfirmedCount(
     .where('id', '=', matchId)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+/** Locks, in id order, the matches that can still change and have the user on the roster. */
+export function lockUpcomingMatchesOfUser(
+  { database }: DatabaseContext,
+  userId: string,
+  now: Date,
+): Promise<MatchRow[]> {
+  const matchIds = database
+    .selectFrom('participations')
+    .select('matchId')
+    .where('userId', '=', userId)
+    .where('state', '<>', 'left');
+  return database
+    .selectFrom('matches')
+    .selectAll()
+    .where('id', 'in', matchIds)
+    .where('cancelledAt', 'is', null)
+    .where('startUtc', '>', now)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+export function updateMatch(
+  { database }: DatabaseContext,
+  matchId: string,
+  changes: Updateable<Matches>,
+): Promise<MatchRow> {
+  return database
+    .updateTable('matches')
+    .set(changes)
+    .where('id', '=', matchId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function deleteMatchRow(
+  { database }: DatabaseContext,
+  matchId: string,
+): Promise<void> {
+  await database.deleteFrom('matches').where('id', '=', matchId).execute();
 }

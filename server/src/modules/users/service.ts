@@ -8,7 +8,7 @@ import { isAdult } from './age';
 import { getPlanStatus } from './plan';
 import { findUser, insertUser, lockUser, updateUser, type UserRow } from './repository';
 
-export { findUserByEmail, type UserRow } from './repository';
+export { findUser, findUserByEmail, lockUser, type UserRow } from './repository';
 
 /** Only a deleted account can appear to others without a displayName. */
 export function getPublicName(displayName: string | null): string {

@@ -37,7 +37,7 @@ function PlayerSpot({
         {isViewer ? t('matchDetail.roster.you') : player.displayName}
       </AppText>
       <AppText variant="caption" color="textSecondary">
-        {t(`common.shortPositions.${player.position}`)}
+        {player.position && t(`common.shortPositions.${player.position}`)}
       </AppText>
     </View>
   );

@@ -26,7 +26,11 @@ export function WaitlistSection({ match }: { match: MatchDetail }): ReactNode {
             key={player.userId}
             leading={<Avatar player={player} />}
             title={player.displayName}
-            subtitle={`${t(`common.shortPositions.${player.position}`)} · ${t(`common.levels.${player.skillLevel}`)}`}
+            subtitle={
+              player.position && player.skillLevel
+                ? `${t(`common.shortPositions.${player.position}`)} · ${t(`common.levels.${player.skillLevel}`)}`
+                : undefined
+            }
             trailing={
               <Badge
                 tone="warning"

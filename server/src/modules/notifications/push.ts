@@ -1,0 +1,137 @@
+import type { NotificationCategory, PushMessage } from '@sidefoot/api-contract';
+import { addSeconds } from 'date-fns/addSeconds';
+
+import type { ServiceContext } from '../../context';
+import { enqueueJob, type JobPayloads } from '../../database/jobQueue';
+import { findUser } from '../users/service';
+import { renderBody, type NotificationContent } from './content';
+import { deleteDeviceToken, findRecipientDevices, type DeviceRow } from './deviceRepository';
+import { upsertQueuedPush } from './pushQueueRepository';
+
+const MAX_ATTEMPTS = 6;
+const INITIAL_BACKOFF_SECONDS = 10;
+/** The delay that APNs asks for after a 5xx. */
+const OUTAGE_DELAY_SECONDS = 15 * 60;
+/** At 4 bytes a code point, a title and a body of this length fit APNs's 4,096 bytes. */
+const MAX_TEXT_CODE_POINTS = 400;
+
+export interface PushContent extends NotificationContent {
+  category: NotificationCategory;
+  /** At most 64 ASCII characters. A push replaces an earlier one with the same collapseId. */
+  collapseId: string;
+}
+
+type PushAttempt = Omit<JobPayloads['retryPush'], 'userId' | 'sessionId'>;
+
+function truncateText(text: string): string {
+  const codePoints = [...text];
+  return codePoints.length > MAX_TEXT_CODE_POINTS
+    ? `${codePoints.slice(0, MAX_TEXT_CODE_POINTS - 1).join('')}…`
+    : text;
+}
+
+async function scheduleRetry(
+  context: ServiceContext,
+  { userId, sessionId }: DeviceRow,
+  attempt: PushAttempt,
+  delaySeconds: number,
+): Promise<void> {
+  if (attempt.attemptNumber >= MAX_ATTEMPTS) {
+    context.logger.warn({ sessionId }, `Dropped a push after ${MAX_ATTEMPTS} attempts`);
+    return;
+  }
+  await enqueueJob(
+    context,
+    'retryPush',
+    { ...attempt, userId, sessionId, attemptNumber: attempt.attemptNumber + 1 },
+    { runAt: addSeconds(context.clock.now(), delaySeconds) },
+  );
+}
+
+/** Returns true when APNs accepted the message. */
+async function pushToDevice(
+  context: ServiceContext,
+  device: DeviceRow,
+  attempt: PushAttempt,
+): Promise<boolean> {
+  const { sessionId, token, environment } = device;
+  const { message, actorId, attemptNumber } = attempt;
+  if (device.platform === 'android') {
+    const createdAt = context.clock.now();
+    await upsertQueuedPush(context, { ...message, sessionId, actorId, createdAt });
+    return false;
+  }
+  if (!context.pushSender || !environment) {
+    return false;
+  }
+
+  const result = await context.pushSender.sendPush({ token, environment }, message);
+  switch (result.status) {
+    case 'invalid_token':
+      await deleteDeviceToken(context, token, result.invalidatedAt);
+      break;
+    case 'rejected':
+      context.logger.error({ reason: result.reason, environment }, 'APNs rejected a push');
+      break;
+    case 'unavailable':
+      await scheduleRetry(context, device, attempt, OUTAGE_DELAY_SECONDS);
+      break;
+    case 'throttled':
+    case 'connection_failed':
+      await scheduleRetry(
+        context,
+        device,
+        attempt,
+        INITIAL_BACKOFF_SECONDS * 2 ** (attemptNumber - 1),
+      );
+      break;
+  }
+  return result.status === 'accepted';
+}
+
+/**
+ * Pushes without storing a notification, and honors preferences and blocks. It waits for APNs, so
+ * call it from a job and outside a transaction. Returns the count of devices that APNs accepted.
+ */
+export async function pushToUsers(
+  context: ServiceContext,
+  userIds: string[],
+  content: PushContent,
+): Promise<number> {
+  const { category, actorId = null } = content;
+  const devices = await findRecipientDevices(context, userIds, content, context.clock.now());
+  if (devices.length === 0) {
+    return 0;
+  }
+  const actor = actorId ? await findUser(context, actorId) : undefined;
+  const actorName = actor?.displayName ?? null;
+
+  function createMessage({ uses24HourClock }: DeviceRow): PushMessage {
+    return {
+      id: content.collapseId,
+      title: truncateText(content.title),
+      body: truncateText(renderBody(content.body, { actorName, uses24HourClock })),
+      path: content.path,
+    };
+  }
+
+  const results = await Promise.all(
+    devices.map(device => {
+      const attempt = { message: createMessage(device), category, actorId, attemptNumber: 1 };
+      return pushToDevice(context, device, attempt);
+    }),
+  );
+  return results.filter(isAccepted => isAccepted).length;
+}
+
+/** Sign-out, preferences and blocks are checked again, because they can change between attempts. */
+export async function retryPush(
+  context: ServiceContext,
+  { userId, sessionId, ...attempt }: JobPayloads['retryPush'],
+): Promise<void> {
+  const devices = await findRecipientDevices(context, [userId], attempt, context.clock.now());
+  const device = devices.find(candidate => candidate.sessionId === sessionId);
+  if (device) {
+    await pushToDevice(context, device, attempt);
+  }
+}
