@@ -11,5 +11,7 @@ export const CACHE_POLICIES: Record<string, CachePolicy> = {
   currentUser: { staleTimeMs: 60_000, isPersisted: true },
   matches: { staleTimeMs: 0, isPersisted: true },
   permissions: { staleTimeMs: 0, isPersisted: false },
+  notifications: { staleTimeMs: 0, isPersisted: true },
+  players: { staleTimeMs: 0, isPersisted: false },
   search: { staleTimeMs: 0, isPersisted: false },
 };

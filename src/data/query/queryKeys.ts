@@ -13,4 +13,10 @@ export const queryKeys = {
   discover: (cityId: string) => ['matches', 'discover', cityId],
   myMatches: (period: MyMatchesQuery['period']) => ['matches', 'mine', period],
   match: (matchId: string) => ['matches', 'detail', matchId],
+
+  player: (userId: string) => ['players', userId],
+
+  allNotifications: ['notifications'],
+  notificationBadge: ['notifications', 'badge'],
+  notificationList: ['notifications', 'list'],
 };

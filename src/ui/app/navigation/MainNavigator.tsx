@@ -1,6 +1,8 @@
 import { CityPickerScreen } from '@ui/features/cities';
 import { MatchDetailScreen } from '@ui/features/matchDetail';
 import { CreateMatchScreen } from '@ui/features/matchForm';
+import { NotificationsScreen } from '@ui/features/notifications';
+import { PlayerProfileScreen } from '@ui/features/players';
 import { EditProfileScreen } from '@ui/features/profile';
 import { NewVenueScreen, VenuePickerScreen } from '@ui/features/venues';
 import type { ReactNode } from 'react';
@@ -33,6 +35,16 @@ export function MainNavigator(): ReactNode {
       />
 
       <Stack.Screen name="MatchDetail" getComponent={() => MatchDetailScreen} />
+      <Stack.Screen
+        name="PlayerProfile"
+        getComponent={() => PlayerProfileScreen}
+        options={{ title: t('players.title') }}
+      />
+      <Stack.Screen
+        name="Notifications"
+        getComponent={() => NotificationsScreen}
+        options={{ title: t('notifications.title') }}
+      />
       <Stack.Screen
         name="CreateMatch"
         getComponent={() => CreateMatchScreen}

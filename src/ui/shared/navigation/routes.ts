@@ -28,6 +28,8 @@ export type RootStackParamList = {
 
   // Matches
   MatchDetail: { matchId: string };
+  PlayerProfile: { userId: string };
+  Notifications: undefined;
   CreateMatch: { city: City };
 };
 

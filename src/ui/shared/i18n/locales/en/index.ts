@@ -6,5 +6,7 @@ export { matchCard } from './matchCard';
 export { matchDetail } from './matchDetail';
 export { matchForm } from './matchForm';
 export { myMatches } from './myMatches';
+export { notifications } from './notifications';
+export { players } from './players';
 export { profile } from './profile';
 export { venues } from './venues';

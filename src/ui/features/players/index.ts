@@ -1,0 +1,1 @@
+export { PlayerProfileScreen } from './screens/PlayerProfileScreen';
