@@ -1,5 +1,6 @@
 import type { Clock } from './Clock';
 import type { DeviceLocale } from './DeviceLocale';
+import type { DeviceLocation } from './DeviceLocation';
 import type { ErrorReporter } from './ErrorReporter';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { NetworkMonitor } from './NetworkMonitor';
@@ -12,6 +13,7 @@ export interface AppDependencies {
   apiUrl: string;
   clock: Clock;
   deviceLocale: DeviceLocale;
+  deviceLocation: DeviceLocation;
   errorReporter: ErrorReporter;
   keyValueStorage: KeyValueStorage;
   networkMonitor: NetworkMonitor;

@@ -2,11 +2,13 @@ import type { AppDependencies } from '@domain/AppDependencies';
 import type { KeyValueStorage } from '@domain/KeyValueStorage';
 import type { SecureStorage } from '@domain/SecureStorage';
 
+import { FakeDeviceLocation } from './FakeDeviceLocation';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakePermissions } from './FakePermissions';
 
 /** A stand-in for every device interface, for the browser preview and the screen tests. */
 export interface FakeDependencies extends AppDependencies {
+  deviceLocation: FakeDeviceLocation;
   networkMonitor: FakeNetworkMonitor;
   permissions: FakePermissions;
 }
@@ -31,6 +33,7 @@ export function createFakeDependencies(
       usesMetricSystem: () => false,
       getUtcOffsetMinutes: instant => -instant.getTimezoneOffset(),
     },
+    deviceLocation: new FakeDeviceLocation(),
     errorReporter: { reportError: error => console.error(error) },
     keyValueStorage,
     networkMonitor: new FakeNetworkMonitor(),

@@ -12,6 +12,7 @@ import { signInTestLogin } from '../devEndpoints';
 import { createFakeDependencies } from '../fakes/fakeDependencies';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import type { PreviewApp } from './PreviewApp';
+import { SvgMapView } from './SvgMapView';
 
 const browserStorage: KeyValueStorage = {
   getItem: key => Promise.resolve(localStorage.getItem(key)),
@@ -20,7 +21,7 @@ const browserStorage: KeyValueStorage = {
   getAllKeys: () => Promise.resolve(Object.keys(localStorage)),
 };
 
-const views: NativeViews = { DateTimePicker: BrowserDateTimePicker };
+const views: NativeViews = { DateTimePicker: BrowserDateTimePicker, MapView: SvgMapView };
 const fakes = createFakeDependencies(`${location.origin}/api`, browserStorage);
 const services = createAppServices(fakes);
 

@@ -27,6 +27,14 @@ frame.addEventListener('load', event => {
         initialOption="granted"
         onChange={answer => previewApp.fakes.permissions.resetAnswers(answer)}
       />
+      <OptionGroup
+        title="Device location"
+        options={['found', 'servicesOff', 'timeout']}
+        initialOption="found"
+        onChange={outcome => {
+          previewApp.fakes.deviceLocation.failure = outcome === 'found' ? undefined : outcome;
+        }}
+      />
     </Column>,
   );
 });

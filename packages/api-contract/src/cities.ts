@@ -11,6 +11,8 @@ export const citySchema = z.object({
   lat: z.number(),
   lon: z.number(),
   timeZone: z.string(),
+  /** The zone's name for users, such as "Pacific Time". */
+  timeZoneLabel: z.string(),
   /** The offset of timeZone at the time of the response. */
   utcOffsetMinutes: z.number(),
 });

@@ -6,7 +6,7 @@ import { sendHttpRequest } from './sendHttpRequest';
 import type { Session, SessionStore } from './SessionStore';
 
 type HttpMethod = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
-type QueryParameters = Record<string, string | number | boolean | undefined>;
+export type QueryParameters = Record<string, string | number | boolean | undefined>;
 
 interface RequestOptions {
   /** Parameters whose value is undefined are omitted. */

@@ -22,6 +22,9 @@ export class ConnectivityMonitor {
     const unsubscribe = this.networkMonitor.subscribe(isConnected => {
       this.isDeviceConnected = isConnected;
       this.reportState();
+      if (isConnected && !this.isServerReachable) {
+        void this.probeServer();
+      }
     });
     return () => {
       unsubscribe();
@@ -30,7 +33,7 @@ export class ConnectivityMonitor {
     };
   }
 
-  /** Call after a request got no answer. Repeats until the server answers. */
+  /** Call after a request got no answer. Repeats, while the device has a network, until the server answers. */
   async probeServer(): Promise<void> {
     this.isServerReachable = await sendHttpRequest(`${this.apiUrl}/health/live`, {
       method: 'HEAD',
@@ -40,7 +43,7 @@ export class ConnectivityMonitor {
     );
     this.reportState();
     clearTimeout(this.probeTimer);
-    if (!this.isServerReachable && this.onChange) {
+    if (!this.isServerReachable && this.isDeviceConnected && this.onChange) {
       this.probeTimer = setTimeout(() => void this.probeServer(), PROBE_INTERVAL_MS);
     }
   }

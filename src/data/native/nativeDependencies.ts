@@ -3,6 +3,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Config from 'react-native-config';
 
 import { deviceLocale } from './deviceLocale';
+import { deviceLocation } from './deviceLocation';
 import { createNetworkMonitor } from './networkMonitor';
 import { permissions } from './permissions';
 import { createSecureStorage } from './secureStorage';
@@ -16,6 +17,7 @@ export function createNativeDependencies(apiUrl = Config.API_URL): AppDependenci
     apiUrl,
     clock: { now: () => new Date() },
     deviceLocale,
+    deviceLocation,
     errorReporter: { reportError: error => console.error(error) },
     keyValueStorage,
     networkMonitor: createNetworkMonitor(apiUrl),

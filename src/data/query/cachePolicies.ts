@@ -8,10 +8,12 @@ export const PERSISTED_CACHE_TTL_MS = 7 * 24 * 60 * 60_000;
 
 /** Indexed by the first element of a query key. */
 export const CACHE_POLICIES: Record<string, CachePolicy> = {
+  cities: { staleTimeMs: 0, isPersisted: true },
   currentUser: { staleTimeMs: 60_000, isPersisted: true },
   matches: { staleTimeMs: 0, isPersisted: true },
   permissions: { staleTimeMs: 0, isPersisted: false },
   notifications: { staleTimeMs: 0, isPersisted: true },
   players: { staleTimeMs: 0, isPersisted: false },
   search: { staleTimeMs: 0, isPersisted: false },
+  storedValues: { staleTimeMs: Infinity, isPersisted: false },
 };

@@ -1,3 +1,4 @@
+import type { DiscoverFilters } from '@domain/discoverFilters';
 import type { PermissionName } from '@domain/Permissions';
 import type { MyMatchesQuery } from '@sidefoot/api-contract';
 
@@ -6,11 +7,16 @@ export const queryKeys = {
   currentUser: ['currentUser'],
   permission: (name: PermissionName) => ['permissions', name],
 
+  storedValue: (key: string) => ['storedValues', key],
+
+  city: (cityId: string) => ['cities', 'detail', cityId],
+  nearbyCities: (cityId: string) => ['cities', 'nearby', cityId],
   citySearch: (query: string) => ['search', 'cities', query],
   venueSearch: (cityId: string, query: string) => ['search', 'venues', cityId, query],
 
   allMatches: ['matches'],
-  discover: (cityId: string) => ['matches', 'discover', cityId],
+  discover: (cityId: string, filters: DiscoverFilters) => ['matches', 'discover', cityId, filters],
+  matchMap: (cityId: string, filters: DiscoverFilters) => ['matches', 'map', cityId, filters],
   myMatches: (period: MyMatchesQuery['period']) => ['matches', 'mine', period],
   match: (matchId: string) => ['matches', 'detail', matchId],
 

@@ -1,9 +1,13 @@
 import type { NativeViews } from '@ui/shared/context/NativeViewsContext';
 import { Platform } from 'react-native';
+import Config from 'react-native-config';
 
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
+import { GoogleMapView } from './GoogleMapView';
 import { IosDateTimePicker } from './IosDateTimePicker';
 
 export const nativeViews: NativeViews = {
   DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+  // Google's map crashes the app when it mounts without a key.
+  MapView: Config.GOOGLE_MAPS_API_KEY ? GoogleMapView : undefined,
 };

@@ -7,7 +7,7 @@ import { isListedMatch, isMatchInCircle } from './matchConditions';
 
 const SAMPLED_MATCHES_PER_CELL = 10;
 
-export type CitySummaryRow = Omit<City, 'utcOffsetMinutes'>;
+export type CitySummaryRow = Omit<City, 'timeZoneLabel' | 'utcOffsetMinutes'>;
 
 /** Returns the cities in the order of cityIds. */
 export function findCities(

@@ -3,11 +3,15 @@ import type { Coordinates } from '@sidefoot/api-contract/distance';
 
 import type { ServiceContext } from '../../context';
 import { ApiError } from '../../http/ApiError';
-import { getUtcOffsetMinutes } from '../../time/timeZones';
+import { getTimeZoneLabel, getUtcOffsetMinutes } from '../../time/timeZones';
 import { countUpcomingMatches, findCities, type CitySummaryRow } from './repository';
 
 function toCity(row: CitySummaryRow, now: Date): City {
-  return { ...row, utcOffsetMinutes: getUtcOffsetMinutes(now, row.timeZone) };
+  return {
+    ...row,
+    timeZoneLabel: getTimeZoneLabel(row.timeZone),
+    utcOffsetMinutes: getUtcOffsetMinutes(now, row.timeZone),
+  };
 }
 
 export async function getCity(context: ServiceContext, cityId: string): Promise<City> {

@@ -4,7 +4,7 @@ import { CreateMatchScreen } from '@ui/features/matchForm';
 import { NotificationsScreen } from '@ui/features/notifications';
 import { PlayerProfileScreen } from '@ui/features/players';
 import { EditProfileScreen } from '@ui/features/profile';
-import { NewVenueScreen, VenuePickerScreen } from '@ui/features/venues';
+import { NewVenueScreen, VenuePickerScreen, VenuePinScreen } from '@ui/features/venues';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -32,6 +32,11 @@ export function MainNavigator(): ReactNode {
         name="NewVenue"
         getComponent={() => NewVenueScreen}
         options={{ title: t('venues.newVenueTitle') }}
+      />
+      <Stack.Screen
+        name="VenuePin"
+        getComponent={() => VenuePinScreen}
+        options={{ title: t('venues.pin.title') }}
       />
 
       <Stack.Screen name="MatchDetail" getComponent={() => MatchDetailScreen} />

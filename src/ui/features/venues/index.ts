@@ -1,2 +1,3 @@
 export { NewVenueScreen } from './screens/NewVenueScreen';
 export { VenuePickerScreen } from './screens/VenuePickerScreen';
+export { VenuePinScreen } from './screens/VenuePinScreen';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
-import { sizes, spacing } from '../theme';
+import { sizes, spacing, typography } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 
 export interface ListRowProps {
   title: string;
+  /** Continues the title in regular weight. */
+  titleSuffix?: string;
   subtitle?: string;
   icon?: IconName;
   /** Shown instead of an icon, such as an Avatar. */
@@ -24,6 +26,7 @@ export interface ListRowProps {
 /** A row of a CardGroup. */
 export function ListRow({
   title,
+  titleSuffix,
   subtitle,
   icon,
   leading,
@@ -43,6 +46,7 @@ export function ListRow({
       <Column isFlexible>
         <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
           {title}
+          {titleSuffix ? <Text style={styles.titleSuffix}>{titleSuffix}</Text> : null}
         </AppText>
         {subtitle !== undefined && (
           <AppText variant="caption" color="textSecondary">
@@ -65,4 +69,5 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.listRow, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  titleSuffix: { fontWeight: typography.body.fontWeight },
 });

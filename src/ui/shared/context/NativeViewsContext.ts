@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { MapViewProps } from '../maps/MapViewProps';
 import { createRequiredContext } from './createRequiredContext';
 
 /** Every Date here is read by its fields in the device's time zone. */
@@ -18,6 +19,8 @@ export interface DateTimePickerProps {
 /** Views that need native code. An entry point supplies them. */
 export interface NativeViews {
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Absent in a build without a Google Maps API key. */
+  MapView?: ComponentType<MapViewProps>;
 }
 
 export const [NativeViewsContext, useNativeViews] =

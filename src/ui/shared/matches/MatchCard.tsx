@@ -20,9 +20,10 @@ interface MatchCardProps {
   match: Match;
   /** The city center to measure the venue's distance from. */
   cityCenter?: Coordinates;
+  footer?: ReactNode;
 }
 
-export function MatchCard({ match, cityCenter }: MatchCardProps): ReactNode {
+export function MatchCard({ match, cityCenter, footer }: MatchCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTime, formatDistance } = useFormatters();
@@ -38,36 +39,40 @@ export function MatchCard({ match, cityCenter }: MatchCardProps): ReactNode {
   return (
     <Touchable onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}>
       <Card style={styles.card}>
-        <Column style={styles.timeColumn}>
-          <AppText variant="heading">{time}</AppText>
-          {dayPeriod !== undefined && <AppText variant="label">{dayPeriod}</AppText>}
-          <AppText variant="caption" color="textSecondary" style={styles.duration}>
-            {t('common.minutes', { minutes: match.durationMin })}
-          </AppText>
-        </Column>
-        <Divider isVertical />
-        <Column gap="sm" isFlexible>
-          <Column>
-            <AppText variant="bodyStrong" numberOfLines={2}>
-              {match.title}
-            </AppText>
-            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-              {venue.name} · {location}
+        <Row gap="md">
+          <Column style={styles.timeColumn}>
+            <AppText variant="heading">{time}</AppText>
+            {dayPeriod !== undefined && <AppText variant="label">{dayPeriod}</AppText>}
+            <AppText variant="caption" color="textSecondary" style={styles.duration}>
+              {t('common.minutes', { minutes: match.durationMin })}
             </AppText>
           </Column>
-          <Row wraps>
-            <LevelBadge level={match.skillLevel} />
-            <ViewerStateBadge match={match} />
-          </Row>
-          <SpotsBar match={match} />
-        </Column>
+          <Divider isVertical />
+          <Column gap="sm" isFlexible>
+            <Column>
+              <AppText variant="bodyStrong" numberOfLines={2}>
+                {match.title}
+              </AppText>
+              <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+                {venue.name} · {location}
+              </AppText>
+            </Column>
+            <Row wraps>
+              <LevelBadge level={match.skillLevel} />
+              <ViewerStateBadge match={match} />
+            </Row>
+            <SpotsBar match={match} />
+          </Column>
+        </Row>
+        {footer !== undefined && <Divider />}
+        {footer}
       </Card>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', padding: spacing.md },
+  card: { padding: spacing.md },
   timeColumn: { minWidth: sizes.button, alignItems: 'center', justifyContent: 'center' },
   duration: { marginTop: spacing.xs },
 });

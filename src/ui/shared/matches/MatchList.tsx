@@ -1,4 +1,5 @@
 import { buildMatchListRows } from '@domain/matchListRows';
+import { hasMatchStarted } from '@domain/matches';
 import type { Match } from '@sidefoot/api-contract';
 import type { Coordinates } from '@sidefoot/api-contract/distance';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
@@ -15,12 +16,25 @@ import { MatchListSkeleton } from './MatchListSkeleton';
 interface MatchListProps {
   query: PagedQuery<Match>;
   cityCenter?: Coordinates;
+  /** Hides earlier matches, which a cached list can still hold. */
+  startsAfter?: Date;
   emptyState: ReactElement;
 }
 
 /** Match cards under day headings. */
-export function MatchList({ query, cityCenter, emptyState }: MatchListProps): ReactNode {
-  const rows = useMemo(() => buildMatchListRows(query.data ?? []), [query.data]);
+export function MatchList({
+  query,
+  cityCenter,
+  startsAfter,
+  emptyState,
+}: MatchListProps): ReactNode {
+  const rows = useMemo(
+    () =>
+      buildMatchListRows(
+        (query.data ?? []).filter(match => !startsAfter || !hasMatchStarted(match, startsAfter)),
+      ),
+    [query.data, startsAfter],
+  );
   // The next page can add matches to the last day, so its count is not known yet.
   const incompleteDay = query.hasNextPage
     ? rows.filter(row => row.type === 'day').at(-1)

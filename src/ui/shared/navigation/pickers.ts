@@ -1,4 +1,5 @@
 import type { City, Venue } from '@sidefoot/api-contract';
+import type { Coordinates } from '@sidefoot/api-contract/distance';
 import { useEffect, useId } from 'react';
 
 /** Carries a picker screen's result to the screen that opened it, since route params cannot hold a callback. */
@@ -27,3 +28,5 @@ export const { usePickerId: useCityPickerId, sendResult: sendPickedCity } =
   createPickerChannel<City>();
 export const { usePickerId: useVenuePickerId, sendResult: sendPickedVenue } =
   createPickerChannel<Venue>();
+export const { usePickerId: usePinPickerId, sendResult: sendPickedPin } =
+  createPickerChannel<Coordinates | null>();

@@ -1,9 +1,12 @@
+import type { DiscoverFilters } from '@domain/discoverFilters';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { City, VerifyBody } from '@sidefoot/api-contract';
+import type { Coordinates } from '@sidefoot/api-contract/distance';
 
 export type MainTabParamList = {
-  Discover: undefined;
+  /** `search` replaces the city and the filters. Omitted filters take their defaults. */
+  Discover: { search?: { city: City } & Partial<DiscoverFilters> } | undefined;
   MyMatches: undefined;
   Profile: undefined;
 };
@@ -25,6 +28,7 @@ export type RootStackParamList = {
   CityPicker: { pickerId: string };
   VenuePicker: { pickerId: string; city: City };
   NewVenue: { pickerId: string; city: City; name: string };
+  VenuePin: { pickerId: string; city: City; pin: Coordinates | null };
 
   // Matches
   MatchDetail: { matchId: string };

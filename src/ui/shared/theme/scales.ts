@@ -24,7 +24,10 @@ export const sizes = {
   button: 52,
   tabBar: 56,
   listRow: 60,
+  dateChipWidth: 50,
+  dateChipHeight: 56,
   logo: 96,
+  mapThumbnail: 96,
   bar: 6,
 };
 

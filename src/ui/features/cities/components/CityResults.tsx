@@ -2,36 +2,35 @@ import { searchCities } from '@data/endpoints/cities';
 import { queryKeys } from '@data/query/queryKeys';
 import type { City } from '@sidefoot/api-contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { AppText } from '@ui/shared/components/AppText';
-import { CardGroup } from '@ui/shared/components/Card';
+import { CityRow } from '@ui/shared/cities/CityRow';
+import { CitySection } from '@ui/shared/cities/CitySection';
 import { EmptyState } from '@ui/shared/components/EmptyState';
-import { OfflineBanner } from '@ui/shared/components/OfflineBanner';
 import { QueryContent } from '@ui/shared/components/QueryContent';
-import { ScreenScrollView } from '@ui/shared/components/ScreenScrollView';
-import { RowListSkeleton } from '@ui/shared/components/Skeleton';
-import { Row } from '@ui/shared/components/Stack';
 import { useServices } from '@ui/shared/context/ServicesContext';
+import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CityRow } from './CityRow';
-
 interface CityResultsProps {
   searchText: string;
+  /** Shown until the first response. After that, results stay until the next ones replace them. */
+  initialContent: ReactNode;
   onSelect: (city: City) => void;
 }
 
-export function CityResults({ searchText, onSelect }: CityResultsProps): ReactNode {
+export function CityResults({ searchText, initialContent, onSelect }: CityResultsProps): ReactNode {
   const { t } = useTranslation();
   const { api } = useServices();
+  const isOnline = useIsOnline();
   const query = useQuery({
     queryKey: queryKeys.citySearch(searchText),
     queryFn: () => searchCities(api, searchText),
-    placeholderData: keepPreviousData,
+    // Offline, the results of an earlier text would never be replaced.
+    placeholderData: isOnline ? keepPreviousData : undefined,
   });
 
   return (
-    <QueryContent query={query} skeleton={<RowListSkeleton />}>
+    <QueryContent query={query} skeleton={initialContent}>
       {({ items }) =>
         items.length === 0 ? (
           <EmptyState
@@ -40,22 +39,11 @@ export function CityResults({ searchText, onSelect }: CityResultsProps): ReactNo
             message={t('cities.noResultsMessage')}
           />
         ) : (
-          <ScreenScrollView>
-            <OfflineBanner />
-            <Row>
-              <AppText variant="label" color="textSecondary" isFlexible>
-                {t('cities.resultsHeading')}
-              </AppText>
-              <AppText variant="caption" color="textSecondary">
-                {t('cities.countHeading')}
-              </AppText>
-            </Row>
-            <CardGroup>
-              {items.map(city => (
-                <CityRow key={city.id} city={city} onPress={() => onSelect(city)} />
-              ))}
-            </CardGroup>
-          </ScreenScrollView>
+          <CitySection title={t('cities.resultsHeading')}>
+            {items.map(city => (
+              <CityRow key={city.id} city={city} searchText={searchText} onSelect={onSelect} />
+            ))}
+          </CitySection>
         )
       }
     </QueryContent>

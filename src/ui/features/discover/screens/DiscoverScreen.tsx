@@ -1,55 +1,53 @@
-import { discoverMatches } from '@data/endpoints/discover';
-import { queryKeys } from '@data/query/queryKeys';
-import { useNavigation } from '@react-navigation/native';
-import type { City } from '@sidefoot/api-contract';
-import { EmptyState } from '@ui/shared/components/EmptyState';
-import { OfflineBanner } from '@ui/shared/components/OfflineBanner';
+import { Column, Row } from '@ui/shared/components/Stack';
 import { TabScreen } from '@ui/shared/components/TabScreen';
-import { Toolbar } from '@ui/shared/components/Toolbar';
-import { useServices } from '@ui/shared/context/ServicesContext';
+import { useNativeViews } from '@ui/shared/context/NativeViewsContext';
 import { CityButton } from '@ui/shared/forms/CityButton';
-import { useCurrentUser } from '@ui/shared/hooks/useCurrentUser';
-import { usePagedQuery } from '@ui/shared/hooks/usePagedQuery';
 import { CreateMatchButton } from '@ui/shared/matches/CreateMatchButton';
-import { MatchList } from '@ui/shared/matches/MatchList';
+import { MatchListSkeleton } from '@ui/shared/matches/MatchListSkeleton';
+import { spacing } from '@ui/shared/theme';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { DateStrip } from '../components/DateStrip';
+import { DiscoverList } from '../components/DiscoverList';
+import { DiscoverMap } from '../components/DiscoverMap';
+import { FilterBar } from '../components/FilterBar';
+import { ViewModeSwitch, type ViewMode } from '../components/ViewModeSwitch';
+import { useDiscoverSearch } from '../hooks/useDiscoverSearch';
 
 export function DiscoverScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { api } = useServices();
-  const user = useCurrentUser();
-  const [chosenCity, setChosenCity] = useState<City>();
-  const city = chosenCity ?? user.city;
-  const query = usePagedQuery({
-    queryKey: queryKeys.discover(city.id),
-    fetchPage: cursor => discoverMatches(api, city.id, cursor),
-  });
+  const { MapView } = useNativeViews();
+  const search = useDiscoverSearch();
+  const [viewMode, setViewMode] = useState<ViewMode>('list');
 
+  if (search.isLoading) {
+    return (
+      <TabScreen title={t('discover.title')}>
+        <MatchListSkeleton />
+      </TabScreen>
+    );
+  }
   return (
-    <TabScreen title={t('discover.title')} actions={<CreateMatchButton city={city} />}>
-      <Toolbar>
-        <OfflineBanner savedAtMs={query.dataUpdatedAt} />
-        <CityButton city={city} onChange={setChosenCity} />
-      </Toolbar>
-      <MatchList
-        key={city.id}
-        query={query}
-        cityCenter={city}
-        emptyState={
-          <EmptyState
-            icon="soccer-field"
-            title={t('discover.emptyTitle')}
-            action={{
-              icon: 'plus',
-              label: t('common.createMatch'),
-              requiresNetwork: true,
-              onPress: () => navigation.navigate('CreateMatch', { city }),
-            }}
-          />
-        }
-      />
+    <TabScreen title={t('discover.title')} actions={<CreateMatchButton city={search.city} />}>
+      <Column gap="sm">
+        <Row style={styles.cityRow}>
+          <Column isFlexible>
+            <CityButton city={search.city} onChange={search.selectCity} />
+          </Column>
+          {MapView && <ViewModeSwitch value={viewMode} onChange={setViewMode} />}
+        </Row>
+        <DateStrip today={search.today} range={search.filters} onChange={search.updateFilters} />
+      </Column>
+      <FilterBar search={search} />
+      {MapView && viewMode === 'map' ? (
+        <DiscoverMap search={search} MapView={MapView} />
+      ) : (
+        <DiscoverList search={search} />
+      )}
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({ cityRow: { paddingHorizontal: spacing.gutter } });

@@ -1,11 +1,16 @@
 import type { Match, Venue } from '@sidefoot/api-contract';
-import { Button } from '@ui/shared/components/Button';
+import { AppText } from '@ui/shared/components/AppText';
 import { CardGroup } from '@ui/shared/components/Card';
+import { Icon } from '@ui/shared/components/Icon';
 import { ListRow } from '@ui/shared/components/ListRow';
+import { Column, Row } from '@ui/shared/components/Stack';
+import { Touchable } from '@ui/shared/components/Touchable';
 import { useShowError } from '@ui/shared/hooks/useShowError';
+import { MapThumbnail } from '@ui/shared/maps/MapThumbnail';
+import { sizes, spacing } from '@ui/shared/theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, StyleSheet } from 'react-native';
 
 function getDirectionsUrl({ address, cityName }: Venue): string {
   const destination = encodeURIComponent(`${address}, ${cityName}`);
@@ -17,21 +22,39 @@ export function VenueCard({ match: { venue, feeNote } }: { match: Match }): Reac
   const showError = useShowError();
   return (
     <CardGroup>
-      <ListRow
-        icon="map-marker"
-        title={venue.name}
-        subtitle={`${venue.address}, ${venue.cityName}`}
-      />
-      <Button
-        variant="text"
-        isCompact
-        icon="directions"
-        label={t('matchDetail.directions')}
-        onPress={() => Linking.openURL(getDirectionsUrl(venue)).catch(showError)}
-      />
+      <Row gap="md" style={styles.venue}>
+        <MapThumbnail position={venue} hasPin={venue.hasPin} />
+        <Column gap="xxs" isFlexible style={styles.details}>
+          <AppText variant="bodyStrong">{venue.name}</AppText>
+          <AppText variant="caption" color="textSecondary" selectable>
+            {venue.address}, {venue.cityName}
+          </AppText>
+          <Touchable
+            style={styles.directions}
+            onPress={() => Linking.openURL(getDirectionsUrl(venue)).catch(showError)}
+          >
+            <Icon name="directions" color="primary" />
+            <AppText variant="tab" color="primary">
+              {t('matchDetail.directions')}
+            </AppText>
+          </Touchable>
+        </Column>
+      </Row>
       {feeNote !== null && (
         <ListRow icon="cash" title={feeNote} subtitle={t('matchDetail.feeHint')} />
       )}
     </CardGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  venue: { padding: spacing.md },
+  details: { paddingTop: spacing.xs, paddingLeft: spacing.xs },
+  directions: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: spacing.xs,
+  },
+});

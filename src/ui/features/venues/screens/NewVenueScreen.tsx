@@ -1,6 +1,10 @@
 import { createVenue } from '@data/endpoints/venues';
+import type { City } from '@sidefoot/api-contract';
 import { VENUE_ADDRESS_LENGTH, VENUE_NAME_LENGTH } from '@sidefoot/api-contract/constants';
+import type { Coordinates } from '@sidefoot/api-contract/distance';
 import { Notice } from '@ui/shared/components/Notice';
+import { useShowToast } from '@ui/shared/components/ToastProvider';
+import { useNativeViews } from '@ui/shared/context/NativeViewsContext';
 import { useServices } from '@ui/shared/context/ServicesContext';
 import { CityField } from '@ui/shared/forms/CityField';
 import { FormScreen } from '@ui/shared/forms/FormScreen';
@@ -11,17 +15,36 @@ import { useFormSubmit } from '@ui/shared/forms/useFormSubmit';
 import { sendPickedVenue } from '@ui/shared/navigation/pickers';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
+import { PinField } from '../components/PinField';
+import { isPinNearCity } from '../pinRule';
+
+interface VenueFormValues {
+  name: string;
+  address: string;
+  city: City;
+  pin: Coordinates | null;
+}
 
 export function NewVenueScreen({ navigation, route }: ScreenProps<'NewVenue'>): ReactNode {
   const { pickerId, ...initialValues } = route.params;
   const { t } = useTranslation();
   const { api } = useServices();
-  const form = useForm({ defaultValues: { ...initialValues, address: '' } });
+  const { MapView } = useNativeViews();
+  const showToast = useShowToast();
+  const form = useForm<VenueFormValues>({
+    defaultValues: { ...initialValues, address: '', pin: null },
+  });
+  const city = useWatch({ control: form.control, name: 'city' });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
-  const submitForm = useFormSubmit(form, async ({ name, address, city }) => {
-    sendPickedVenue(pickerId, await createVenue(api, { name, address, cityId: city.id }));
+  const submitForm = useFormSubmit(form, async ({ name, address, pin }) => {
+    const venue = await createVenue(api, { name, address, cityId: city.id, ...pin });
+    if (pin && (venue.lat !== pin.lat || venue.lon !== pin.lon)) {
+      showToast(t('venues.pin.alreadyPlaced', { name: venue.name }));
+    }
+    sendPickedVenue(pickerId, venue);
     allowLeaving();
     // Closes the venue picker too.
     navigation.pop(2);
@@ -54,7 +77,31 @@ export function NewVenueScreen({ navigation, route }: ScreenProps<'NewVenue'>): 
         autoComplete="off"
         enterKeyHint="done"
       />
-      <CityField control={form.control} name="city" />
+      <CityField
+        control={form.control}
+        name="city"
+        hint={t('venues.timeZoneHint', { zone: city.timeZoneLabel })}
+      />
+      {MapView && (
+        <Controller
+          control={form.control}
+          name="pin"
+          rules={{
+            validate: (pin, values) =>
+              !pin ||
+              isPinNearCity(pin, values.city) ||
+              t('venues.pin.tooFar', { city: values.city.name }),
+          }}
+          render={({ field, fieldState }) => (
+            <PinField
+              city={city}
+              pin={field.value}
+              error={fieldState.error?.message}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      )}
       <Notice message={t('venues.visibilityNotice')} />
     </FormScreen>
   );

@@ -13,4 +13,19 @@ export const cities = {
   promptMessage: 'Search for any town or city in the world.',
   noResultsTitle: 'No city found',
   noResultsMessage: 'Check the spelling, or try a larger town nearby.',
+  savedHeading: 'Your cities',
+  attribution: 'City data from GeoNames (CC BY 4.0)',
+  location: {
+    action: 'Use my approximate location',
+    hint: 'Finds the nearest city. Never stored.',
+    locating: 'Finding your city…',
+    openSettings: 'Open Settings',
+    dismiss: 'Dismiss',
+    failures: {
+      denied: 'No problem, your location stays private. Search for your city by name instead.',
+      blocked: 'Location is turned off for Sidefoot. Allow it in Settings, or search by name.',
+      servicesOff: 'Your phone’s location services are off. Turn them on, or search by name.',
+      timeout: 'Finding your location took too long. Try again, or search by name.',
+    },
+  },
 } as const;
