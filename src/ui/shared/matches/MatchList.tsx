@@ -3,7 +3,7 @@ import { hasMatchStarted } from '@domain/matches';
 import type { Match } from '@sidefoot/api-contract';
 import type { Coordinates } from '@sidefoot/api-contract/distance';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PagedList } from '../components/PagedList';
 import { QueryContent } from '../components/QueryContent';
@@ -40,7 +40,7 @@ export function MatchList({
     ? rows.filter(row => row.type === 'day').at(-1)
     : undefined;
 
-  return (
+  const content = (
     <QueryContent query={query} skeleton={<MatchListSkeleton />}>
       {() => (
         <PagedList
@@ -62,6 +62,8 @@ export function MatchList({
       )}
     </QueryContent>
   );
+  // With a large font, the error state is taller than the room below the filters.
+  return query.data ? content : <ScrollView>{content}</ScrollView>;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { countActiveFilters, type DiscoverFilters } from '@domain/discoverFilters';
+import { countActiveFilters } from '@domain/discoverFilters';
 import { AppText } from '@ui/shared/components/AppText';
 import { Button } from '@ui/shared/components/Button';
 import { Chip } from '@ui/shared/components/Chip';
@@ -15,22 +15,14 @@ import { ChipScroller } from './ChipScroller';
 import { FilterForm } from './FilterForm';
 import { LevelChoices } from './LevelChoices';
 
-export function FilterBar({
-  search: { city, today, filters, updateFilters },
-}: {
-  search: DiscoverSearch;
-}): ReactNode {
+export function FilterBar({ search }: { search: DiscoverSearch }): ReactNode {
+  const { filters, updateFilters } = search;
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const [openSheet, setOpenSheet] = useState<'filters' | 'levels'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const activeCount = countActiveFilters(filters);
   const [firstLevel] = filters.levels;
-
-  function applyFilters(nextFilters: DiscoverFilters): void {
-    updateFilters(nextFilters);
-    closeSheet();
-  }
 
   return (
     <>
@@ -71,12 +63,7 @@ export function FilterBar({
         title={t('discover.filters.title')}
         onClose={closeSheet}
       >
-        <FilterForm
-          cityName={city.name}
-          today={today}
-          initialFilters={filters}
-          onApply={applyFilters}
-        />
+        <FilterForm search={search} onDone={closeSheet} />
       </Sheet>
       <Sheet
         isOpen={openSheet === 'levels'}

@@ -4,6 +4,7 @@ import { useNativeViews } from '@ui/shared/context/NativeViewsContext';
 import { CityButton } from '@ui/shared/forms/CityButton';
 import { CreateMatchButton } from '@ui/shared/matches/CreateMatchButton';
 import { MatchListSkeleton } from '@ui/shared/matches/MatchListSkeleton';
+import { NotificationBell } from '@ui/shared/notifications/NotificationBell';
 import { spacing } from '@ui/shared/theme';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +31,15 @@ export function DiscoverScreen(): ReactNode {
     );
   }
   return (
-    <TabScreen title={t('discover.title')} actions={<CreateMatchButton city={search.city} />}>
+    <TabScreen
+      title={t('discover.title')}
+      actions={
+        <>
+          <NotificationBell />
+          <CreateMatchButton city={search.city} />
+        </>
+      }
+    >
       <Column gap="sm">
         <Row style={styles.cityRow}>
           <Column isFlexible>
