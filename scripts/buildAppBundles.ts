@@ -4,6 +4,7 @@ import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'build/bundles';
+const CODEGEN_DIRECTORY = 'build/codegen';
 const HERMESC_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/hermesc`;
 const FORBIDDEN_RELEASE_SOURCE = /^(dev|test|server|node_modules\/zod)\//;
@@ -36,6 +37,9 @@ function assertReleaseSources(bundlePath: string): void {
     throw new Error(`${bundlePath} must not contain ${forbiddenSource}`);
   }
 }
+
+execFileSync('react-native', ['codegen', '--platform=all', `--outputPath=${CODEGEN_DIRECTORY}`]);
+console.log(`Generated the TurboModule interfaces in ${CODEGEN_DIRECTORY}`);
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 for (const platform of ['android', 'ios']) {

@@ -1,6 +1,9 @@
 import type { AppServices } from '@data/appServices';
 
+import type { FakeBilling } from './fakes/FakeBilling';
+
 /** What the dev controls operate on: the running app's services and its stand-ins. */
 export interface DevApp {
   services: AppServices;
+  billing: FakeBilling;
 }

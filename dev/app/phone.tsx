@@ -11,14 +11,17 @@ import { AppRegistry } from 'react-native';
 
 import { name as appName } from '../../app.json';
 import { DevControlsOverlay } from './controls/DevControlsOverlay';
+import { FakeBilling } from './fakes/FakeBilling';
 
-const services = createAppServices(createNativeDependencies('http://localhost:3000'));
+const dependencies = createNativeDependencies('http://localhost:3000');
+const billing = new FakeBilling(dependencies.apiUrl, dependencies.keyValueStorage);
+const services = createAppServices({ ...dependencies, billing });
 
 function DevPhoneApp(): ReactNode {
   return (
     <Column isFlexible>
       <App services={services} views={nativeViews} />
-      <DevControlsOverlay devApp={{ services }} />
+      <DevControlsOverlay devApp={{ services, billing }} />
     </Column>
   );
 }

@@ -1,3 +1,4 @@
+import type { Billing } from './Billing';
 import type { Clock } from './Clock';
 import type { DeviceLocale } from './DeviceLocale';
 import type { DeviceLocation } from './DeviceLocation';
@@ -11,6 +12,7 @@ import type { SecureStorage } from './SecureStorage';
 export interface AppDependencies {
   /** The server's base URL, without a trailing slash. */
   apiUrl: string;
+  billing: Billing;
   clock: Clock;
   deviceLocale: DeviceLocale;
   deviceLocation: DeviceLocation;

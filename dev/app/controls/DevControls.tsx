@@ -3,12 +3,14 @@ import type { ReactNode } from 'react';
 
 import type { DevApp } from '../DevApp';
 import { SignInControls } from './SignInControls';
+import { StoreControls } from './StoreControls';
 
 /** The controls that debug builds and the browser preview share. */
 export function DevControls({ devApp }: { devApp: DevApp }): ReactNode {
   return (
     <Column gap="md">
       <SignInControls services={devApp.services} />
+      <StoreControls devApp={devApp} />
     </Column>
   );
 }

@@ -3,12 +3,14 @@ import type { KeyValueStorage } from '@domain/KeyValueStorage';
 import type { SecureStorage } from '@domain/SecureStorage';
 
 import { FakeDeviceLocation } from './FakeDeviceLocation';
+import { FakeBilling } from './FakeBilling';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakePermissions } from './FakePermissions';
 
 /** A stand-in for every device interface, for the browser preview and the screen tests. */
 export interface FakeDependencies extends AppDependencies {
   deviceLocation: FakeDeviceLocation;
+  billing: FakeBilling;
   networkMonitor: FakeNetworkMonitor;
   permissions: FakePermissions;
 }
@@ -27,6 +29,7 @@ export function createFakeDependencies(
 ): FakeDependencies {
   return {
     apiUrl,
+    billing: new FakeBilling(apiUrl, keyValueStorage),
     clock: { now: () => new Date() },
     deviceLocale: {
       uses24HourClock: () => false,

@@ -28,6 +28,7 @@ const services = createAppServices(fakes);
 window.previewApp = {
   services,
   fakes,
+  billing: fakes.billing,
   navigation: navigationRef,
   signInTestLogin: email => signInTestLogin(services, email),
 } satisfies PreviewApp;

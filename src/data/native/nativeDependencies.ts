@@ -2,6 +2,7 @@ import type { AppDependencies } from '@domain/AppDependencies';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Config from 'react-native-config';
 
+import { billing } from './billing';
 import { deviceLocale } from './deviceLocale';
 import { deviceLocation } from './deviceLocation';
 import { createNetworkMonitor } from './networkMonitor';
@@ -15,6 +16,7 @@ export function createNativeDependencies(apiUrl = Config.API_URL): AppDependenci
   const keyValueStorage = createAsyncStorage('sidefoot');
   return {
     apiUrl,
+    billing,
     clock: { now: () => new Date() },
     deviceLocale,
     deviceLocation,

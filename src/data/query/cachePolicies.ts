@@ -14,6 +14,7 @@ export const CACHE_POLICIES: Record<string, CachePolicy> = {
   permissions: { staleTimeMs: 0, isPersisted: false },
   notifications: { staleTimeMs: 0, isPersisted: true },
   players: { staleTimeMs: 0, isPersisted: false },
+  products: { staleTimeMs: 0, isPersisted: false },
   search: { staleTimeMs: 0, isPersisted: false },
   storedValues: { staleTimeMs: Infinity, isPersisted: false },
 };

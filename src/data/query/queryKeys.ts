@@ -6,6 +6,9 @@ import type { MyMatchesQuery } from '@sidefoot/api-contract';
 export const queryKeys = {
   currentUser: ['currentUser'],
   permission: (name: PermissionName) => ['permissions', name],
+  /** Under `matches`, so that every change to a match refetches the allowances. */
+  membership: ['matches', 'membership'],
+  products: ['products'],
 
   storedValue: (key: string) => ['storedValues', key],
 

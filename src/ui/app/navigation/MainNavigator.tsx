@@ -3,6 +3,7 @@ import { MatchDetailScreen } from '@ui/features/matchDetail';
 import { CreateMatchScreen } from '@ui/features/matchForm';
 import { NotificationsScreen } from '@ui/features/notifications';
 import { PlayerProfileScreen } from '@ui/features/players';
+import { MembershipScreen, useMembershipSync } from '@ui/features/membership';
 import { EditProfileScreen } from '@ui/features/profile';
 import { NewVenueScreen, VenuePickerScreen, VenuePinScreen } from '@ui/features/venues';
 import type { ReactNode } from 'react';
@@ -14,6 +15,7 @@ import { createModalOptions, Stack, STACK_OPTIONS } from './stack';
 /** Metro inlines imports at their first use, so getComponent loads a feature when it is first opened. */
 export function MainNavigator(): ReactNode {
   const { t } = useTranslation();
+  useMembershipSync();
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="MainTabs" component={MainTabs} options={{ headerShown: false }} />
@@ -60,6 +62,11 @@ export function MainNavigator(): ReactNode {
         name="EditProfile"
         getComponent={() => EditProfileScreen}
         options={createModalOptions(t('profile.editTitle'))}
+      />
+      <Stack.Screen
+        name="Membership"
+        getComponent={() => MembershipScreen}
+        options={{ title: t('membership.title') }}
       />
     </Stack.Navigator>
   );

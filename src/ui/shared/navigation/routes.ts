@@ -1,8 +1,15 @@
 import type { DiscoverFilters } from '@domain/discoverFilters';
+import type { AllowanceAction } from '@domain/membership';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { City, VerifyBody } from '@sidefoot/api-contract';
 import type { Coordinates } from '@sidefoot/api-contract/distance';
+
+/** The limit that led to Membership. After a purchase, the user returns to the screen that hit it. */
+export interface Upsell {
+  action: AllowanceAction;
+  matchTitle?: string;
+}
 
 export type MainTabParamList = {
   /** `search` replaces the city and the filters. Omitted filters take their defaults. */
@@ -21,6 +28,7 @@ export type RootStackParamList = {
   // Profile
   ProfileSetup: undefined;
   EditProfile: undefined;
+  Membership: { upsell: Upsell } | undefined;
 
   MainTabs: NavigatorScreenParams<MainTabParamList> | undefined;
 

@@ -11,6 +11,8 @@ import { useSignOut } from '@ui/shared/hooks/useSignOut';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MembershipCard } from '../components/MembershipCard';
+
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -32,6 +34,7 @@ export function ProfileScreen(): ReactNode {
       <ScreenScrollView>
         <OfflineBanner />
         <PlayerCard player={user} />
+        <MembershipCard />
 
         <CardGroup>
           <ListRow

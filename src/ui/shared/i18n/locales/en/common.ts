@@ -31,6 +31,7 @@ export const common = {
     ANY: 'Any position',
   },
   shortPositions: { GK: 'GK', DEF: 'DEF', MID: 'MID', FWD: 'FWD', ANY: 'Any' },
+  legal: { terms: 'Terms', privacy: 'Privacy Policy' },
   errors: {
     loadTitle: 'Couldn’t load this',
     crashTitle: 'Something went wrong',

@@ -5,6 +5,7 @@ export { discover } from './discover';
 export { matchCard } from './matchCard';
 export { matchDetail } from './matchDetail';
 export { matchForm } from './matchForm';
+export { membership } from './membership';
 export { myMatches } from './myMatches';
 export { notifications } from './notifications';
 export { players } from './players';

@@ -1,0 +1,52 @@
+import { hasErrorCode } from '@data/api/errors';
+import { deliverPurchase } from '@data/purchases';
+import { queryKeys } from '@data/query/queryKeys';
+import type { PurchaseResult } from '@domain/Billing';
+import type { BillingPeriod } from '@sidefoot/api-contract';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useShowToast } from '@ui/shared/components/ToastProvider';
+import { useServices } from '@ui/shared/context/ServicesContext';
+import { useCurrentUser } from '@ui/shared/hooks/useCurrentUser';
+import { useTranslation } from 'react-i18next';
+
+import { refetchPlan } from '../refetchPlan';
+
+/** `undelivered` means that the store has charged the user and the server has not confirmed it. */
+type PurchaseOutcome = PurchaseResult['status'] | 'failed' | 'undelivered';
+
+/** Fails only when the server rejects the transaction, which no retry would change. */
+export function usePurchaseMutation(): UseMutationResult<PurchaseOutcome, Error, BillingPeriod> {
+  const { t } = useTranslation();
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const showToast = useShowToast();
+  const userId = useCurrentUser().id;
+
+  async function purchasePlan(plan: BillingPeriod): Promise<PurchaseOutcome> {
+    const result = await services.billing.purchase(plan, userId).catch((error: unknown) => {
+      services.errorReporter.reportError(error);
+      return { status: 'failed' } as const;
+    });
+    if (result.status !== 'purchased') {
+      return result.status;
+    }
+    try {
+      queryClient.setQueryData(
+        queryKeys.membership,
+        await deliverPurchase(services, result.purchase),
+      );
+    } catch (error) {
+      if (
+        hasErrorCode(error, 'invalid_transaction') ||
+        hasErrorCode(error, 'purchase_linked_to_other_account')
+      ) {
+        throw error;
+      }
+      return 'undelivered';
+    }
+    showToast(t('membership.purchase.purchased'));
+    return 'purchased';
+  }
+
+  return useMutation({ mutationFn: purchasePlan, onSettled: () => refetchPlan(queryClient) });
+}

@@ -1,0 +1,2 @@
+export { useMembershipSync } from './hooks/useMembershipSync';
+export { MembershipScreen } from './screens/MembershipScreen';
