@@ -50,12 +50,13 @@ export async function joinMatch(
   matchId: string,
   idempotencyKey?: IdempotencyKey,
 ): Promise<Participation> {
-  const participationId = await runTransaction(context, transaction =>
-    createResourceOnce(transaction, idempotencyKey, () =>
+  const participation = await runTransaction(context, async transaction => {
+    const participationId = await createResourceOnce(transaction, idempotencyKey, () =>
       findOrAddParticipation(transaction, userId, matchId),
-    ),
-  );
-  const participation = await findParticipation(context, participationId);
+    );
+    // Read before the commit: afterwards, a deleted match would turn a counted join into a 404.
+    return findParticipation(transaction, participationId);
+  });
   if (!participation) {
     throw new ApiError('not_found', { matchId });
   }

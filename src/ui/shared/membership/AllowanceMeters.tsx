@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
-import { Icon } from '../components/Icon';
+import { Badge } from '../components/Badge';
 import { Column, Row } from '../components/Stack';
 import { radii, sizes, spacing, useTheme } from '../theme';
 
@@ -54,16 +54,16 @@ function Meter({
         <AppText variant="label" color="textSecondary">
           {name}
         </AppText>
-        <AppText variant="heading" color={remainingCount === 0 ? 'warning' : 'text'}>
-          {isUnlimited ? usedCount : t('membership.meters.fraction', { usedCount, limit })}
-        </AppText>
+        {!isUnlimited && (
+          <AppText variant="heading" color={remainingCount === 0 ? 'warning' : 'text'}>
+            {t('membership.meters.fraction', { usedCount, limit })}
+          </AppText>
+        )}
       </Row>
       {isUnlimited ? (
-        <Row gap="xs">
-          <Icon name="infinity" size="small" color="primary" />
-          <AppText variant="badge" color="primary">
-            {t('membership.meters.unlimited')}
-          </AppText>
+        <Row wraps>
+          <AppText variant="heading">{usedCount}</AppText>
+          <Badge tone="success" icon="infinity" label={t('membership.meters.unlimited')} />
         </Row>
       ) : (
         <MeterSegments {...allowance} />

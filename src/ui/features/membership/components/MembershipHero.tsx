@@ -5,6 +5,7 @@ import { AppText } from '@ui/shared/components/AppText';
 import { Icon } from '@ui/shared/components/Icon';
 import { Logo } from '@ui/shared/components/Logo';
 import { Column, Row } from '@ui/shared/components/Stack';
+import { useServices } from '@ui/shared/context/ServicesContext';
 import { useFormatters } from '@ui/shared/hooks/useFormatters';
 import type { Upsell } from '@ui/shared/navigation/routes';
 import { createThemedStyles, radii, sizes, spacing } from '@ui/shared/theme';
@@ -40,12 +41,14 @@ export function MembershipHero({
   upsell?: Upsell;
 }): ReactNode {
   const { t } = useTranslation();
+  const { billing } = useServices();
   const { formatInstant } = useFormatters();
   const styles = useStyles();
   if (!upsell || getAllowance(membership, upsell.action).remainingCount > 0) {
     return <PlanHeadline plan={membership.plan} />;
   }
   const { action, matchTitle = '' } = upsell;
+  const messageKey = billing.isAvailable ? (`${action}.message` as const) : 'messageWithoutStore';
   return (
     <Row accessible gap="md" style={styles.limit}>
       <Icon name="lock-outline" size="large" color="warning" />
@@ -54,7 +57,7 @@ export function MembershipHero({
           {t(`membership.limits.${action}.title`, { limit: FREE_JOINS_PER_MONTH })}
         </AppText>
         <AppText variant="caption" color="warning">
-          {t(`membership.limits.${action}.message`, {
+          {t(`membership.limits.${messageKey}`, {
             matchTitle,
             time: formatInstant(membership.resetsAt),
           })}

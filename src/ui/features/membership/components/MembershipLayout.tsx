@@ -44,7 +44,7 @@ export function MembershipLayout({
         <AllowanceMeters membership={membership} />
         <Row style={styles.resetRow}>
           <Icon name="refresh" size="small" color="textSecondary" />
-          <Row wraps isFlexible style={styles.resetText}>
+          <Row gap="xxs" wraps isFlexible style={styles.resetText}>
             <AppText variant="label">
               {t('membership.resets', { time: formatInstant(membership.resetsAt) })}
             </AppText>
@@ -62,5 +62,5 @@ export function MembershipLayout({
 
 const styles = StyleSheet.create({
   resetRow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  resetText: { justifyContent: 'space-between', rowGap: 0 },
+  resetText: { justifyContent: 'space-between' },
 });

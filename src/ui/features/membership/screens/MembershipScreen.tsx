@@ -38,7 +38,6 @@ export function MembershipScreen({ navigation, route }: ScreenProps<'Membership'
         ) : (
           <MembershipLayout membership={membership} upsell={upsell}>
             <SubscriptionCard membership={membership} />
-            <BenefitList plan={membership.plan} />
             {plan === 'free' && (
               <CardGroup>
                 <EmptyState
@@ -49,6 +48,7 @@ export function MembershipScreen({ navigation, route }: ScreenProps<'Membership'
                 />
               </CardGroup>
             )}
+            <BenefitList plan={membership.plan} />
             {billing.isAvailable && <RestoreButton />}
           </MembershipLayout>
         )

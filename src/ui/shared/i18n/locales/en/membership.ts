@@ -25,6 +25,7 @@ export const membership = {
       title: 'You’ve used this month’s free match',
       message: 'Get Plus to create another now, or wait until your allowance resets {{time}}.',
     },
+    messageWithoutStore: 'Your allowance resets {{time}}.',
     action: 'See Sidefoot Plus',
   },
   hints: {
