@@ -9,7 +9,7 @@ const SAMPLED_MATCHES_PER_CELL = 10;
 
 export type CitySummaryRow = Omit<City, 'timeZoneLabel' | 'utcOffsetMinutes'>;
 
-/** Returns the cities in the order of cityIds. */
+/** Returns the cities in the order of cityIds. The subselect lets PostgreSQL reuse one plan. */
 export function findCities(
   { database }: DatabaseContext,
   cityIds: string[],
@@ -17,7 +17,7 @@ export function findCities(
   return database
     .selectFrom('cities')
     .select(['id', 'name', 'region', 'country', 'lat', 'lon', 'timeZone'])
-    .where(eb => eb('id', '=', eb.fn.any(eb.val(cityIds))))
+    .where(sql<boolean>`id = any((select ${cityIds}::text[])::text[])`)
     .orderBy(sql`array_position(${cityIds}, id)`)
     .execute();
 }

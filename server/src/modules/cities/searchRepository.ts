@@ -9,7 +9,7 @@ const MAX_SIMILAR_CANDIDATES = 60;
 /** Orders terms as scoreCandidate does: an alternate name counts as a hundredth of the population. */
 export const TERM_WEIGHT = sql`(case when is_alternate then population / 100 else population end)`;
 
-/** pg parses JSON many times faster than an array literal. */
+/** pg parses JSON faster than an array literal. */
 const QUALIFIERS = sql`to_json(qualifiers) as qualifiers`;
 
 export interface CityCandidate {
@@ -32,7 +32,14 @@ function startsWith(text: RawBuilder<unknown>, prefix: RawBuilder<unknown>): Raw
   return sql`${text} >= ${prefix} and ${text} < ${prefix} || chr(1114111)`;
 }
 
-/** The subselects hide the lengths of the arrays, so that PostgreSQL reuses one plan. */
+/**
+ * Normalized terms hold no comma, and joining them is faster than pg's escaping of each. The
+ * subselect hides their number, so that PostgreSQL reuses one plan.
+ */
+function toTextArray(terms: string[]): RawBuilder<string[]> {
+  return sql`(select string_to_array(${terms.join(',')}, ','))::text[]`;
+}
+
 export async function findCandidatesByTerm(
   { database }: DatabaseContext,
   { wholeTerms, prefixes }: TermLookup,
@@ -43,13 +50,13 @@ export async function findCandidatesByTerm(
     select city_id, term, is_alternate, population, ${QUALIFIERS}
     from (
       select term, city_id, is_alternate from city_terms
-      where term = any((select ${wholeTerms}::text[])::text[])
+      where term = any(${toTextArray(wholeTerms)})
       union all
       select term, city_id, is_alternate from city_prefixes
-      where prefix = any((select ${shortPrefixes}::text[])::text[])
+      where prefix = any(${toTextArray(shortPrefixes)})
       union all (
         select term, city_id, is_alternate
-        from unnest((select ${longPrefixes}::text[])) as prefix
+        from unnest(${toTextArray(longPrefixes)}) as prefix
         cross join lateral (
           -- OFFSET 0 keeps this a range scan per prefix.
           select * from city_terms where ${startsWith(sql`term`, sql`prefix`)} offset 0
@@ -71,7 +78,7 @@ export async function findCandidatesByAffix(
     from cities
     where id = any(array(
       select id from (
-        select id, search_name from unnest((select ${prefixes}::text[])) as prefix
+        select id, search_name from unnest(${toTextArray(prefixes)}) as prefix
         cross join lateral (
           select id, search_name from cities where ${startsWith(sql`search_name`, sql`prefix`)} offset 0
         ) as by_prefix
