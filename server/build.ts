@@ -18,3 +18,4 @@ await build({
   external: Object.keys(packageJson.dependencies).filter(name => name !== '@sidefoot/api-contract'),
 });
 await cp('src/database/migrations', 'dist/migrations', { recursive: true });
+await cp('src/modules/media/heicWorker.mjs', 'dist/heicWorker.mjs');

@@ -4,7 +4,9 @@ import type { ServiceContext } from './context';
 import type { JobHandlers, JobName } from './database/jobQueue';
 import { deleteExpiredIdempotencyKeys } from './http/idempotency';
 import { deleteExpiredCredentials } from './modules/auth/jobs';
+import { pushUnreadMessages } from './modules/conversations/jobs';
 import { publishMatchCompletion, sendMatchReminder } from './modules/matches/jobs';
+import { deleteUnattachedUploads, removeAttachmentFiles } from './modules/media/jobs';
 import {
   deleteExpiredPushes,
   deliverNotification,
@@ -18,9 +20,12 @@ export const JOB_HANDLERS: JobHandlers = {
   deleteExpiredCredentials,
   deleteExpiredIdempotencyKeys,
   deleteExpiredPushes,
+  deleteUnattachedUploads,
   deliverNotification,
   emailNotification,
   publishMatchCompletion,
+  pushUnreadMessages,
+  removeAttachmentFiles,
   retryPush,
   sendMatchReminder,
 };
@@ -29,6 +34,7 @@ const HOURLY_JOBS: JobName[] = [
   'deleteExpiredCredentials',
   'deleteExpiredIdempotencyKeys',
   'deleteExpiredPushes',
+  'deleteUnattachedUploads',
 ];
 
 function createTaskList(context: ServiceContext): TaskList {

@@ -1,4 +1,8 @@
 // One real server and database for the current test file. Its exports are live bindings.
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
 import type { FastifyInstance } from 'fastify';
 
 import { buildDevServer } from '../../dev/server/buildDevServer';
@@ -25,6 +29,7 @@ export async function startTestServer({
 }: TestServerOptions = {}) {
   const devContext = await createDevContext({
     DATABASE_URL: await createTestDatabase(readCities),
+    MEDIA_DIR: await mkdtemp(path.join(tmpdir(), 'sidefoot-media-')),
     LOG_LEVEL: 'error',
     RATE_LIMIT_PER_MINUTE: '100000',
     ...environment,
@@ -38,4 +43,5 @@ export async function stopTestServer() {
   await server.close();
   await context.database.destroy();
   await dropDatabase(context.config.DATABASE_URL);
+  await rm(context.config.MEDIA_DIR, { recursive: true });
 }

@@ -1,4 +1,5 @@
 import type { DevContext } from '../devContext';
+import { seedChats } from './chats';
 import { createDemoMatch } from './matches';
 import { listDemoMatches } from './matchSchedule';
 import { seedMemberships } from './membership';
@@ -11,4 +12,5 @@ export async function seedDemoData(context: DevContext): Promise<void> {
   for (const demoMatch of listDemoMatches(loginIds)) {
     await createDemoMatch(context, demoMatch);
   }
+  await seedChats(context, loginIds);
 }

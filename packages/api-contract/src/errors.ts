@@ -1,4 +1,9 @@
-import { FREE_JOINS_PER_MONTH, MIN_AGE_YEARS } from './constants';
+import {
+  FREE_JOINS_PER_MONTH,
+  MAX_IMAGE_MEGAPIXELS,
+  MAX_UPLOAD_MEGABYTES,
+  MIN_AGE_YEARS,
+} from './constants';
 
 interface ErrorDefinition {
   status: number;
@@ -135,6 +140,38 @@ export const ERROR_DEFINITIONS = {
     status: 409,
     message: 'userId is the organizerId of the match',
     userMessage: 'You organize this match. Hand it over or delete it instead.',
+  },
+
+  // Chat and media
+  messaging_unavailable: {
+    status: 403,
+    message: 'The two users cannot have a direct conversation',
+    userMessage: 'You can’t message this player.',
+  },
+  conversation_read_only: {
+    status: 409,
+    message: 'Conversation is read-only',
+    userMessage: 'This chat is read-only.',
+  },
+  not_author: {
+    status: 403,
+    message: 'userId is not the authorId',
+    userMessage: 'Only the author can do that.',
+  },
+  file_too_large: {
+    status: 413,
+    message: 'File exceeds the size limit',
+    userMessage: `This file is too large. Files can be up to ${MAX_UPLOAD_MEGABYTES} MB.`,
+  },
+  image_too_large: {
+    status: 413,
+    message: 'Image exceeds the pixel limit',
+    userMessage: `This photo is too large. Photos can have up to ${MAX_IMAGE_MEGAPIXELS} megapixels.`,
+  },
+  unsupported_file_type: {
+    status: 415,
+    message: 'File content is not a valid JPEG, PNG, HEIC or PDF',
+    userMessage: 'You can attach JPEG, PNG and HEIC photos, and PDFs.',
   },
 } as const satisfies Record<string, ErrorDefinition>;
 

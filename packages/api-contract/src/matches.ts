@@ -30,6 +30,7 @@ export const matchSchema = z.object({
   organizerId: z.string(),
   venueId: z.string(),
   venue: venueSchema,
+  chatId: z.string(),
   title: z.string(),
   startUtc: instantSchema,
   /** The venue's wall clock, such as 2027-03-14T19:00. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { idSchema } from './common';
 import type { MatchStatus, ParticipationState } from './constants';
+import { sendMessageSchema, type Message } from './conversations';
 import type { ErrorResponse } from './errors';
 
 export const frameSchema = z.object({
@@ -20,6 +21,12 @@ export const CLIENT_PAYLOAD_SCHEMAS = {
   'session.ping': z.object({}).optional(),
   'topic.subscribe': topicSchema,
   'topic.unsubscribe': topicSchema,
+  'message.send': sendMessageSchema,
+  'reaction.toggle': z.object({ messageId: idSchema }),
+  'conversation.read': z.object({
+    conversationId: idSchema,
+    sequenceNumber: z.int32().nonnegative(),
+  }),
 };
 
 export type ClientFrameType = keyof typeof CLIENT_PAYLOAD_SCHEMAS;
@@ -31,6 +38,17 @@ interface ServerPayloads {
   'session.ready': { userId: string };
   'request.ok': unknown;
   'request.error': ErrorResponse;
+  /** The user's read position or mute setting changed, possibly on another device. */
+  'conversation.changed': { conversationId: string };
+  'message.new': Message;
+  /** hidden is false when a moderator restores the message. */
+  'message.hidden': { conversationId: string; messageId: string; hidden: boolean };
+  'reaction.changed': {
+    conversationId: string;
+    messageId: string;
+    userId: string;
+    hasReacted: boolean;
+  };
   'match.changed': { matchId: string };
   'match.status': { matchId: string; status: MatchStatus };
   'participation.changed': { matchId: string; userId: string; state: ParticipationState };

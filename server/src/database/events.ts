@@ -5,12 +5,24 @@ import type { ServiceContext } from '../context';
 
 export const EVENT_CHANNEL = 'sidefoot_events';
 
+interface MessageIds {
+  conversationId: string;
+  messageId: string;
+  authorId: string;
+}
+
 /** A change that every server process hears about. It holds ids and states only: NOTIFY carries at most 8,000 bytes. */
 export type DomainEvent =
+  | { type: 'conversation.changed'; conversationId: string; userId: string }
+  | ({ type: 'message.new' } & MessageIds)
+  | ({ type: 'message.hidden'; hidden: boolean } & MessageIds)
+  | ({ type: 'reaction.changed'; userId: string; hasReacted: boolean } & MessageIds)
   | { type: 'match.status'; matchId: string; status: MatchStatus }
   | { type: 'notification.new'; userId: string; notificationId: string }
   | { type: 'participation.changed'; matchId: string; userId: string; state: ParticipationState }
   | { type: 'session.ended'; userId: string; sessionId: string };
+
+export type EventOf<Type extends DomainEvent['type']> = Extract<DomainEvent, { type: Type }>;
 
 /** A failure is only logged: the write is already committed, and clients refetch what they miss. */
 export async function publishEvents(

@@ -8,9 +8,12 @@ export interface JobPayloads {
   deleteExpiredCredentials: object;
   deleteExpiredIdempotencyKeys: object;
   deleteExpiredPushes: object;
+  deleteUnattachedUploads: object;
   deliverNotification: { notificationId: string };
   emailNotification: { notificationId: string };
   publishMatchCompletion: { matchId: string };
+  pushUnreadMessages: { conversationId: string };
+  removeAttachmentFiles: { attachmentIds: string[] };
   retryPush: {
     userId: string;
     sessionId: string;

@@ -51,3 +51,18 @@ export async function filterExistingSessionIds(
     .execute();
   return new Set(rows.map(row => row.id));
 }
+
+/** Returns the members who have no block with authorId. */
+export async function findConversationAudience(
+  { database }: DatabaseContext,
+  conversationId: string,
+  authorId: string,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('conversationMembers')
+    .select('userId')
+    .where('conversationId', '=', conversationId)
+    .where(hasNoBlockBetween(authorId, sql.ref('userId')))
+    .execute();
+  return rows.map(row => row.userId);
+}

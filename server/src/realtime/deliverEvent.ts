@@ -1,9 +1,12 @@
-import type { DomainEvent } from '../database/events';
+import type { DomainEvent, EventOf } from '../database/events';
 import { filterUnblockedUserIds, findOrganizerIds, findRosterUserIds } from './audienceRepository';
 import { CLOSE_CODES } from './closeCodes';
+import {
+  deliverMessageVisibility,
+  deliverNewMessage,
+  deliverReaction,
+} from './conversationDelivery';
 import type { RealtimeContext } from './handleFrame';
-
-type EventOf<Type extends DomainEvent['type']> = Extract<DomainEvent, { type: Type }>;
 
 async function findMatchAudience(context: RealtimeContext, matchId: string): Promise<string[]> {
   return [
@@ -62,6 +65,17 @@ export async function deliverEvent(context: RealtimeContext, event: DomainEvent)
     return;
   }
   switch (event.type) {
+    case 'conversation.changed':
+      return context.registry.sendToUsers([event.userId], {
+        type: event.type,
+        payload: { conversationId: event.conversationId },
+      });
+    case 'message.new':
+      return deliverNewMessage(context, event);
+    case 'message.hidden':
+      return deliverMessageVisibility(context, event);
+    case 'reaction.changed':
+      return deliverReaction(context, event);
     case 'match.status':
       return deliverMatchStatus(context, event);
     case 'participation.changed':

@@ -2,6 +2,9 @@ import type { Topic } from '@sidefoot/api-contract';
 
 import type { ServiceContext } from '../context';
 import { ApiError } from '../http/ApiError';
+import { markConversationRead } from '../modules/conversations/inbox';
+import { toggleReaction } from '../modules/conversations/messages';
+import { sendMessage } from '../modules/conversations/sendMessage';
 import { getMatchDetail } from '../modules/matches/getMatchDetail';
 import type { ClientFrame } from './frameParser';
 import type { SocketRegistry, SocketSession } from './SocketRegistry';
@@ -35,5 +38,15 @@ export async function handleFrame(
       return context.registry.addSubscription(session, payload);
     case 'topic.unsubscribe':
       return context.registry.removeSubscription(session, payload);
+    case 'message.send':
+      return sendMessage(context, userId, payload);
+    case 'reaction.toggle':
+      return toggleReaction(context, userId, payload.messageId);
+    case 'conversation.read':
+      return markConversationRead(
+        context,
+        { conversationId: payload.conversationId, userId },
+        payload.sequenceNumber,
+      );
   }
 }

@@ -4,7 +4,7 @@ import type { ServiceContext } from '../context';
 import type { EventSubscriber } from '../database/EventSubscriber';
 import type { ApiServer } from '../http/ApiServer';
 import { CLOSE_CODES } from './closeCodes';
-import { deliverEvent } from './deliverEvent';
+import { createDeliveryQueue } from './deliveryQueue';
 import { startHeartbeat } from './heartbeat';
 import { SocketConnection } from './SocketConnection';
 import { SocketRegistry } from './SocketRegistry';
@@ -28,11 +28,7 @@ export async function registerRealtime(
     },
   });
 
-  eventSubscriber.on('event', event => {
-    deliverEvent(context, event).catch((err: unknown) =>
-      context.logger.error({ err, eventType: event.type }, 'Delivering an event failed'),
-    );
-  });
+  eventSubscriber.on('event', createDeliveryQueue(context));
   // Events are lost while LISTEN is down. A closed socket makes its client refetch.
   eventSubscriber.on('disconnect', () => {
     server.websocketServer.clients.forEach(socket => socket.close(CLOSE_CODES.tryAgainLater));

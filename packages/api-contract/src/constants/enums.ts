@@ -42,3 +42,6 @@ export const NOTIFICATION_TYPES = [
   'match_reminder',
 ] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
+
+export const CONVERSATION_TYPES = ['direct', 'match', 'group'] as const;
+export type ConversationType = (typeof CONVERSATION_TYPES)[number];

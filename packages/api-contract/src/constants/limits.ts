@@ -46,3 +46,12 @@ export const MAX_EXACT_NOTIFICATION_COUNT = 99;
 // Allowances
 export const FREE_JOINS_PER_MONTH = 5;
 export const FREE_CREATES_PER_MONTH = 1;
+
+// Chat and media
+export const MESSAGE_BODY_LENGTH: Range = { min: 0, max: 2000 };
+export const MAX_UNREAD_COUNT = 100;
+export const MAX_ATTACHMENTS = 4;
+export const MAX_UPLOAD_MEGABYTES = 10;
+export const MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024;
+export const MAX_PHOTO_DIMENSION = 2048;
+export const MAX_IMAGE_MEGAPIXELS = 50;

@@ -21,6 +21,7 @@ export function toMatch(row: MatchViewRow, now: Date): Match {
       cityName: row.cityName,
       timeZone: row.timeZone,
     }),
+    chatId: row.id,
     title: row.title,
     startUtc: row.startUtc.toISOString(),
     startLocal: row.startLocal,

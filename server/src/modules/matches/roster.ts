@@ -2,6 +2,7 @@
 import type { ParticipationState } from '@sidefoot/api-contract';
 
 import type { TransactionContext } from '../../database/transaction';
+import { addMatchChatMember, removeChatMember } from '../conversations/members';
 import { notifyUsers } from '../notifications/service';
 import type { UserRow } from '../users/service';
 import { createJoinRequestNotice, createRosterNotice } from './matchNotifications';
@@ -38,8 +39,10 @@ async function applyStateChange(
 ): Promise<void> {
   if (state === 'confirmed') {
     await changeConfirmedCount(transaction, matchId, 1);
+    await addMatchChatMember(transaction, matchId, userId);
   } else if (previousState === 'confirmed') {
     await changeConfirmedCount(transaction, matchId, -1);
+    await removeChatMember(transaction, { conversationId: matchId, userId });
   }
   transaction.publishEvent({ type: 'participation.changed', matchId, userId, state });
 }

@@ -80,3 +80,11 @@ export function updateProfile(
     return getUser(transaction, userId);
   });
 }
+
+export function setPhotoUrl(
+  transaction: TransactionContext,
+  userId: string,
+  photoUrl: string | null,
+): Promise<void> {
+  return updateUser(transaction, userId, { photoUrl });
+}

@@ -1,0 +1,124 @@
+import {
+  CONVERSATION_TYPES,
+  type Conversation,
+  type InboxQuery,
+  type Page,
+  type UnreadCounts,
+} from '@sidefoot/api-contract';
+
+import type { ServiceContext } from '../../context';
+import { publishEvents } from '../../database/events';
+import { runTransaction } from '../../database/transaction';
+import { ApiError } from '../../http/ApiError';
+import { createPage, parsePageRequest } from '../../http/paging';
+import { isBlockedBetween } from '../blocks/blockRule';
+import { getUser, lockPlayer } from '../users/service';
+import {
+  findConversation,
+  findInboxPage,
+  inboxCursorSchema,
+  sumUnreadCounts,
+  type ConversationRow,
+} from './inboxRepository';
+import { getMemberAccess } from './members';
+import {
+  advanceReadPosition,
+  updateMemberMute,
+  upsertDirectConversation,
+  type MemberKey,
+} from './repository';
+
+function toConversation(row: ConversationRow): Conversation {
+  return {
+    ...row,
+    title: row.peer?.displayName ?? row.title ?? '',
+    groupId: row.type === 'group' ? row.id : null,
+  };
+}
+
+export async function getConversation(
+  context: ServiceContext,
+  member: MemberKey,
+): Promise<Conversation> {
+  const row = await findConversation(context, member, context.clock.now());
+  if (!row) {
+    throw new ApiError(
+      'not_found',
+      { conversationId: member.conversationId },
+      { userMessage: 'This chat is no longer available to you.' },
+    );
+  }
+  return toConversation(row);
+}
+
+export async function listConversations(
+  context: ServiceContext,
+  viewerId: string,
+  query: InboxQuery,
+): Promise<Page<Conversation>> {
+  const pageRequest = parsePageRequest(inboxCursorSchema, query);
+  const types = query.type ? [query.type] : CONVERSATION_TYPES;
+  const rows = await findInboxPage(
+    context,
+    { viewerId, types, now: context.clock.now() },
+    pageRequest,
+  );
+  return createPage(rows, pageRequest, {
+    toItem: toConversation,
+    toCursor: row => ({
+      isUpcoming: row.match?.isUpcoming ?? false,
+      time: row.lastActivityAt,
+      id: row.id,
+    }),
+  });
+}
+
+export async function getUnreadCounts(
+  context: ServiceContext,
+  viewerId: string,
+): Promise<UnreadCounts> {
+  const counts = { direct: 0, match: 0, group: 0 };
+  for (const { type, unreadCount } of await sumUnreadCounts(context, viewerId)) {
+    counts[type] = unreadCount;
+  }
+  return counts;
+}
+
+export async function openDirectConversation(
+  context: ServiceContext,
+  userId: string,
+  peerId: string,
+): Promise<Conversation> {
+  const conversationId = await runTransaction(context, async transaction => {
+    await lockPlayer(transaction, userId);
+    const peer = await getUser(transaction, peerId);
+    const isReachable = peer.id !== userId && peer.status === 'active' && peer.displayName !== null;
+    if (!isReachable || (await isBlockedBetween(transaction, userId, peerId))) {
+      throw new ApiError('messaging_unavailable', { userId: peerId });
+    }
+    return upsertDirectConversation(transaction, [userId, peerId], context.clock.now());
+  });
+  return getConversation(context, { conversationId, userId });
+}
+
+export async function setConversationMuted(
+  context: ServiceContext,
+  member: MemberKey,
+  isMuted: boolean,
+): Promise<Conversation> {
+  await updateMemberMute(context, member, isMuted);
+  const conversation = await getConversation(context, member);
+  await publishEvents(context, [{ type: 'conversation.changed', ...member }]);
+  return conversation;
+}
+
+export async function markConversationRead(
+  context: ServiceContext,
+  member: MemberKey,
+  sequenceNumber: number,
+): Promise<void> {
+  await getMemberAccess(context, member);
+  if (await advanceReadPosition(context, member, sequenceNumber)) {
+    await publishEvents(context, [{ type: 'conversation.changed', ...member }]);
+  }
+}

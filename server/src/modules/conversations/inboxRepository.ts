@@ -1,0 +1,139 @@
+import { MAX_UNREAD_COUNT, type Conversation, type ConversationType } from '@sidefoot/api-contract';
+import { sql, type RawBuilder } from 'kysely';
+import { z } from 'zod';
+
+import type { DatabaseContext } from '../../context';
+import { timeCursorSchema, type PageRequest } from '../../http/paging';
+import { hasNoBlockBetween } from '../blocks/blockRule';
+import { selectAuthor } from '../users/author';
+import { isVisibleMessage, selectMessagePreview } from './messageViewRepository';
+import type { MemberKey } from './repository';
+
+export const inboxCursorSchema = timeCursorSchema.extend({ isUpcoming: z.boolean() });
+
+export interface ConversationRow extends Omit<Conversation, 'title' | 'groupId'> {
+  title: string | null;
+  lastActivityAt: Date;
+}
+
+export interface MemberAccess {
+  type: ConversationType;
+  lastSequenceNumber: number;
+  isReadOnly: boolean;
+  hasNoBlock: boolean;
+}
+
+/** A user's conversations, each with its match or, when direct, the other user. */
+const MEMBERSHIPS = sql`
+  conversation_members as member
+  join conversations on conversations.id = member.conversation_id
+  left join matches on matches.id = conversations.match_id
+  left join lateral (
+    select users.id, users.status
+    from conversation_members as other join users on users.id = other.user_id
+    where conversations.type = 'direct'
+      and other.conversation_id = conversations.id and other.user_id <> member.user_id
+    limit 1
+  ) as peer on true`;
+
+const IS_READ_ONLY = sql`(matches.cancelled_at is not null or peer.status is not distinct from 'deleted')`;
+
+function hasNoBlockWithPeer(viewerId: string): RawBuilder<boolean> {
+  return sql`(peer.id is null or ${hasNoBlockBetween(viewerId, sql.ref('peer.id'))})`;
+}
+
+function isUpcomingMatch(now: Date): RawBuilder<boolean> {
+  return sql`coalesce(matches.cancelled_at is null and matches.start_utc + matches.duration_min * interval '1 minute' > ${now}, false)`;
+}
+
+/** A member's own messages are never unread, because sending advances the read position. */
+function selectUnreadCount(viewerId: string): RawBuilder<number> {
+  return sql`(
+    select count(*) from (
+      select from messages
+      where conversation_id = member.conversation_id
+        and sequence_number > member.last_read_sequence_number
+        and ${isVisibleMessage('messages', viewerId)}
+      order by sequence_number limit ${sql.lit(MAX_UNREAD_COUNT)}
+    ) as unread
+  )`;
+}
+
+function selectConversations(viewerId: string, now: Date): RawBuilder<ConversationRow> {
+  return sql`
+    select conversations.id, conversations.type, conversations.match_id, conversations.last_activity_at,
+      coalesce(matches.title, conversations.title) as title,
+      member.is_muted,
+      ${IS_READ_ONLY} as is_read_only,
+      (select count(*) from conversation_members where conversation_id = conversations.id) as member_count,
+      ${selectAuthor(sql.ref('peer.id'))} as peer,
+      (
+        select json_build_object(
+          'startLocal', matches.start_local, 'utcOffsetMinutes', matches.utc_offset_minutes,
+          'venueName', venues.name, 'isUpcoming', ${isUpcomingMatch(now)}
+        ) from venues where venues.id = matches.venue_id
+      ) as match,
+      ${selectMessagePreview(viewerId, sql`previewed.conversation_id = conversations.id`)} as last_message,
+      ${selectUnreadCount(viewerId)} as unread_count
+    from ${MEMBERSHIPS}
+    where member.user_id = ${viewerId} and ${hasNoBlockWithPeer(viewerId)}`;
+}
+
+export async function findMemberAccess(
+  { database }: DatabaseContext,
+  { conversationId, userId }: MemberKey,
+): Promise<MemberAccess | undefined> {
+  const { rows } = await sql<MemberAccess>`
+    select conversations.type, conversations.last_sequence_number,
+      ${IS_READ_ONLY} as is_read_only, ${hasNoBlockWithPeer(userId)} as has_no_block
+    from ${MEMBERSHIPS}
+    where member.conversation_id = ${conversationId} and member.user_id = ${userId}`.execute(
+    database,
+  );
+  return rows[0];
+}
+
+export async function findConversation(
+  { database }: DatabaseContext,
+  { conversationId, userId }: MemberKey,
+  now: Date,
+): Promise<ConversationRow | undefined> {
+  const { rows } =
+    await sql<ConversationRow>`${selectConversations(userId, now)} and conversations.id = ${conversationId}`.execute(
+      database,
+    );
+  return rows[0];
+}
+
+/** Chats of upcoming matches come first, then the latest activity. A direct conversation appears with its first message. */
+export async function findInboxPage(
+  { database }: DatabaseContext,
+  { viewerId, types, now }: { viewerId: string; types: readonly ConversationType[]; now: Date },
+  { after, rowLimit }: PageRequest<z.infer<typeof inboxCursorSchema>>,
+): Promise<ConversationRow[]> {
+  const isAfterCursor = after
+    ? sql`(${isUpcomingMatch(now)}, last_activity_at, conversations.id) < (${after.isUpcoming}, ${after.time}, ${after.id})`
+    : sql`true`;
+  const { rows } = await sql<ConversationRow>`
+    ${selectConversations(viewerId, now)}
+      and conversations.type = any(${types})
+      and (conversations.type <> 'direct' or conversations.last_sequence_number > 0)
+      and ${isAfterCursor}
+    order by ${isUpcomingMatch(now)} desc, last_activity_at desc, conversations.id desc
+    limit ${sql.lit(rowLimit)}`.execute(database);
+  return rows;
+}
+
+export async function sumUnreadCounts(
+  { database }: DatabaseContext,
+  viewerId: string,
+): Promise<{ type: ConversationType; unreadCount: number }[]> {
+  return database
+    .selectFrom('conversationMembers as member')
+    .innerJoin('conversations', 'conversations.id', 'member.conversationId')
+    .select(['type', sql<number>`sum(${selectUnreadCount(viewerId)})::integer`.as('unreadCount')])
+    .where('member.userId', '=', viewerId)
+    .whereRef('lastSequenceNumber', '>', 'lastReadSequenceNumber')
+    .groupBy('type')
+    .execute();
+}

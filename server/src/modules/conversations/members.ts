@@ -1,0 +1,44 @@
+import type { ServiceContext } from '../../context';
+import type { TransactionContext } from '../../database/transaction';
+import { ApiError } from '../../http/ApiError';
+import { findMemberAccess, type MemberAccess } from './inboxRepository';
+import { deleteMember, insertMember, type MemberKey } from './repository';
+
+/** The chat of a match has the match's id, and is created with its first member. */
+export async function addMatchChatMember(
+  transaction: TransactionContext,
+  matchId: string,
+  userId: string,
+): Promise<void> {
+  await insertMember(
+    transaction,
+    { id: matchId, type: 'match', matchId, lastActivityAt: transaction.clock.now() },
+    userId,
+  );
+}
+
+export { deleteMember as removeChatMember };
+
+export async function getMemberAccess(
+  context: ServiceContext,
+  member: MemberKey,
+): Promise<MemberAccess> {
+  const access = await findMemberAccess(context, member);
+  if (!access) {
+    throw new ApiError(
+      'not_found',
+      { conversationId: member.conversationId },
+      { userMessage: 'You’re no longer in this chat.' },
+    );
+  }
+  if (!access.hasNoBlock) {
+    throw new ApiError('messaging_unavailable', { conversationId: member.conversationId });
+  }
+  return access;
+}
+
+export async function assertCanWrite(context: ServiceContext, member: MemberKey): Promise<void> {
+  if ((await getMemberAccess(context, member)).isReadOnly) {
+    throw new ApiError('conversation_read_only', { conversationId: member.conversationId });
+  }
+}

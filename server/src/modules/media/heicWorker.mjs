@@ -1,0 +1,15 @@
+// Runs in a worker thread, which cannot load TypeScript. decodeHeic.ts types its input and output.
+import { parentPort, workerData } from 'node:worker_threads';
+
+import decoder from 'heic-decode';
+
+const [image] = await decoder.all({ buffer: workerData.content });
+const { width, height } = image;
+
+// The decoder allocates four bytes per pixel without a limit of its own.
+if (width * height > workerData.maxPixelCount) {
+  parentPort.postMessage({ width, height, pixels: null });
+} else {
+  const { data: pixels } = await image.decode();
+  parentPort.postMessage({ width, height, pixels }, [pixels.buffer]);
+}

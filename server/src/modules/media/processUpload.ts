@@ -1,0 +1,85 @@
+import { MAX_IMAGE_MEGAPIXELS, MAX_PHOTO_DIMENSION } from '@sidefoot/api-contract';
+import { fileTypeFromBuffer } from 'file-type';
+import createConcurrencyLimit from 'p-limit';
+import sharp, { type Sharp } from 'sharp';
+
+import { ApiError } from '../../http/ApiError';
+import { decodeHeic } from './decodeHeic';
+
+const MAX_PIXEL_COUNT = MAX_IMAGE_MEGAPIXELS * 1_000_000;
+const THUMBNAIL_DIMENSION = 640;
+const HEIC_MIME_TYPES = ['image/heic', 'image/heif'];
+const IMAGE_MIME_TYPES = ['image/jpeg', 'image/png', 'image/apng', ...HEIC_MIME_TYPES];
+
+/** A decoded image takes up to 200 MB. */
+const runWithImageLimit = createConcurrencyLimit(2);
+
+// Each upload is processed once, so the operation cache would only hold memory.
+sharp.cache(false);
+
+export interface ProcessedUpload {
+  mime: string;
+  extension: string;
+  content: Buffer;
+  thumbnail?: Buffer;
+  width?: number;
+  height?: number;
+}
+
+async function openImage(content: Buffer, mime: string): Promise<Sharp> {
+  if (HEIC_MIME_TYPES.includes(mime)) {
+    const { width, height, pixels } = await decodeHeic(content, MAX_PIXEL_COUNT);
+    if (!pixels) {
+      throw new ApiError('image_too_large', { width, height });
+    }
+    return sharp(pixels, { raw: { width, height, channels: 4 } });
+  }
+  const image = sharp(content, { autoOrient: true, failOn: 'truncated', limitInputPixels: false });
+  const { width, height } = await image.metadata();
+  if (width * height > MAX_PIXEL_COUNT) {
+    throw new ApiError('image_too_large', { width, height });
+  }
+  return image;
+}
+
+function fitImage(image: Sharp, dimension: number): Sharp {
+  return image.resize(dimension, dimension, { fit: 'inside', withoutEnlargement: true });
+}
+
+/** sharp writes no metadata unless asked to, so the GPS position is dropped. */
+async function processImage(content: Buffer, mime: string): Promise<ProcessedUpload> {
+  const format = mime.endsWith('png') ? 'png' : 'jpeg';
+  const { data, info } = await fitImage(await openImage(content, mime), MAX_PHOTO_DIMENSION)
+    .toFormat(format)
+    .toBuffer({ resolveWithObject: true });
+  return {
+    mime: `image/${format}`,
+    extension: format === 'png' ? 'png' : 'jpg',
+    content: data,
+    thumbnail: await fitImage(sharp(data), THUMBNAIL_DIMENSION).toBuffer(),
+    width: info.width,
+    height: info.height,
+  };
+}
+
+/** The type comes from the content: file names and the pickers' labels are often wrong. */
+export async function processUpload(content: Buffer): Promise<ProcessedUpload> {
+  const mime = (await fileTypeFromBuffer(content))?.mime ?? 'unknown';
+  if (mime === 'application/pdf') {
+    return { mime, extension: 'pdf', content };
+  }
+  if (!IMAGE_MIME_TYPES.includes(mime)) {
+    throw new ApiError('unsupported_file_type', { mime, sizeBytes: content.length });
+  }
+  try {
+    return await runWithImageLimit(() => processImage(content, mime));
+  } catch (error) {
+    throw error instanceof ApiError
+      ? error
+      : new ApiError(
+          'unsupported_file_type',
+          { mime, reason: 'image cannot be decoded' },
+          { userMessage: 'This photo is damaged and can’t be opened. Choose another one.' },
+        );
+  }
+}
