@@ -4,6 +4,7 @@ import type { DeviceLocale } from './DeviceLocale';
 import type { DeviceLocation } from './DeviceLocation';
 import type { ErrorReporter } from './ErrorReporter';
 import type { KeyValueStorage } from './KeyValueStorage';
+import type { MediaPicker } from './MediaPicker';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { Permissions } from './Permissions';
 import type { SecureStorage } from './SecureStorage';
@@ -18,6 +19,7 @@ export interface AppDependencies {
   deviceLocation: DeviceLocation;
   errorReporter: ErrorReporter;
   keyValueStorage: KeyValueStorage;
+  mediaPicker: MediaPicker;
   networkMonitor: NetworkMonitor;
   permissions: Permissions;
   secureStorage: SecureStorage;

@@ -1,3 +1,4 @@
+import type { AppServices } from '@data/appServices';
 import { configure, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -37,4 +38,8 @@ export async function pressDialogButton(name: string | RegExp) {
 export async function openTab(name: string) {
   // React Navigation gives a tab the button role on iOS.
   fireEvent.press(await screen.findByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name }));
+}
+
+export async function waitForSocket({ realtime }: AppServices) {
+  await waitFor(() => realtime.sendRequest('session.ping', {}));
 }

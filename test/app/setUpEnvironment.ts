@@ -8,6 +8,7 @@ import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-rean
 import WebSocket from 'ws';
 
 import '../seedPropertyTests';
+import { FetchXmlHttpRequest } from './FetchXmlHttpRequest';
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -18,6 +19,7 @@ jest.mock(
 );
 
 globalThis.WebSocket = WebSocket;
+globalThis.XMLHttpRequest = FetchXmlHttpRequest;
 
 // The bottom sheet's dependency arrays trigger warnings.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });

@@ -1,3 +1,4 @@
+import { NativeRemoteImage } from '@ui/native/NativeRemoteImage';
 import type { DateTimePickerProps, NativeViews } from '@ui/shared/context/NativeViewsContext';
 import { View } from 'react-native';
 
@@ -6,4 +7,7 @@ function TestDateTimePicker(props: DateTimePickerProps) {
   return props.isOpen && <View testID="date-time-picker" {...props} />;
 }
 
-export const testViews: NativeViews = { DateTimePicker: TestDateTimePicker };
+export const testViews: NativeViews = {
+  DateTimePicker: TestDateTimePicker,
+  RemoteImage: NativeRemoteImage,
+};

@@ -4,6 +4,7 @@ import type { SecureStorage } from '@domain/SecureStorage';
 
 import { FakeDeviceLocation } from './FakeDeviceLocation';
 import { FakeBilling } from './FakeBilling';
+import { FakeMediaPicker } from './FakeMediaPicker';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakePermissions } from './FakePermissions';
 
@@ -11,6 +12,7 @@ import { FakePermissions } from './FakePermissions';
 export interface FakeDependencies extends AppDependencies {
   deviceLocation: FakeDeviceLocation;
   billing: FakeBilling;
+  mediaPicker: FakeMediaPicker;
   networkMonitor: FakeNetworkMonitor;
   permissions: FakePermissions;
 }
@@ -39,6 +41,7 @@ export function createFakeDependencies(
     deviceLocation: new FakeDeviceLocation(),
     errorReporter: { reportError: error => console.error(error) },
     keyValueStorage,
+    mediaPicker: new FakeMediaPicker(),
     networkMonitor: new FakeNetworkMonitor(),
     permissions: new FakePermissions(),
     secureStorage: createFakeSecureStorage(keyValueStorage),

@@ -30,6 +30,10 @@
       div:has(+ input[role='switch']) {
         background-color: #fff !important;
       }
+      /* A multiline input grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

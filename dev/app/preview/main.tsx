@@ -11,6 +11,8 @@ import { createRoot } from 'react-dom/client';
 import { signInTestLogin } from '../devEndpoints';
 import { createFakeDependencies } from '../fakes/fakeDependencies';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserMediaPicker } from './browserMediaPicker';
+import { BrowserRemoteImage } from './BrowserRemoteImage';
 import type { PreviewApp } from './PreviewApp';
 import { SvgMapView } from './SvgMapView';
 
@@ -21,9 +23,13 @@ const browserStorage: KeyValueStorage = {
   getAllKeys: () => Promise.resolve(Object.keys(localStorage)),
 };
 
-const views: NativeViews = { DateTimePicker: BrowserDateTimePicker, MapView: SvgMapView };
+const views: NativeViews = {
+  DateTimePicker: BrowserDateTimePicker,
+  MapView: SvgMapView,
+  RemoteImage: BrowserRemoteImage,
+};
 const fakes = createFakeDependencies(`${location.origin}/api`, browserStorage);
-const services = createAppServices(fakes);
+const services = createAppServices({ ...fakes, mediaPicker: browserMediaPicker });
 
 window.previewApp = {
   services,

@@ -5,6 +5,7 @@ import Config from 'react-native-config';
 import { billing } from './billing';
 import { deviceLocale } from './deviceLocale';
 import { deviceLocation } from './deviceLocation';
+import { mediaPicker } from './mediaPicker';
 import { createNetworkMonitor } from './networkMonitor';
 import { permissions } from './permissions';
 import { createSecureStorage } from './secureStorage';
@@ -22,6 +23,7 @@ export function createNativeDependencies(apiUrl = Config.API_URL): AppDependenci
     deviceLocation,
     errorReporter: { reportError: error => console.error(error) },
     keyValueStorage,
+    mediaPicker,
     networkMonitor: createNetworkMonitor(apiUrl),
     permissions,
     secureStorage: createSecureStorage(keyValueStorage),

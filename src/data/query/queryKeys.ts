@@ -1,6 +1,6 @@
 import type { DiscoverFilters } from '@domain/discoverFilters';
 import type { PermissionName } from '@domain/Permissions';
-import type { MyMatchesQuery } from '@sidefoot/api-contract';
+import type { ConversationType, MyMatchesQuery } from '@sidefoot/api-contract';
 
 /** A key's first element selects its row in CACHE_POLICIES. A key also matches every longer key in an invalidation. */
 export const queryKeys = {
@@ -24,6 +24,12 @@ export const queryKeys = {
   match: (matchId: string) => ['matches', 'detail', matchId],
 
   player: (userId: string) => ['players', userId],
+
+  allConversations: ['conversations'],
+  inbox: (type: ConversationType) => ['conversations', 'inbox', type],
+  unreadCounts: ['conversations', 'unreadCounts'],
+  conversation: (conversationId: string) => ['conversations', 'detail', conversationId],
+  messages: (conversationId: string) => ['messages', conversationId],
 
   allNotifications: ['notifications'],
   notificationBadge: ['notifications', 'badge'],

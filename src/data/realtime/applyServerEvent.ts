@@ -1,17 +1,37 @@
 import type { ServerFrame } from '@sidefoot/api-contract';
-import type { QueryClient } from '@tanstack/react-query';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { queryKeys } from '../query/queryKeys';
 import { refetchAfterChange } from '../query/refetchAfterChange';
+import { addMessageToCache } from './addMessageToCache';
 
+function listOutdatedKeys({ type, payload }: ServerFrame): QueryKey[] {
+  switch (type) {
+    case 'match.changed':
+    case 'match.status':
+    case 'participation.changed':
+      return [queryKeys.allMatches, queryKeys.allConversations];
+    case 'conversation.changed':
+    case 'message.new':
+      return [queryKeys.allConversations];
+    case 'message.hidden':
+      return [queryKeys.allConversations, queryKeys.messages(payload.conversationId)];
+    case 'reaction.changed':
+      return [queryKeys.messages(payload.conversationId)];
+    default:
+      return [];
+  }
+}
+
+/** Only message.new changes the cache directly. Every other event causes a refetch. */
 export async function applyServerEvent(
   queryClient: QueryClient,
   frame: ServerFrame,
 ): Promise<void> {
-  switch (frame.type) {
-    case 'match.changed':
-    case 'match.status':
-    case 'participation.changed':
-      return refetchAfterChange(queryClient, queryKeys.allMatches);
+  if (frame.type === 'message.new') {
+    void addMessageToCache(queryClient, frame.payload);
   }
+  await Promise.all(
+    listOutdatedKeys(frame).map(queryKey => refetchAfterChange(queryClient, queryKey)),
+  );
 }

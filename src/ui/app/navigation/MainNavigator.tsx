@@ -1,7 +1,9 @@
+import { ConversationScreen } from '@ui/features/chat';
 import { CityPickerScreen } from '@ui/features/cities';
 import { MatchDetailScreen } from '@ui/features/matchDetail';
 import { CreateMatchScreen } from '@ui/features/matchForm';
 import { NotificationsScreen } from '@ui/features/notifications';
+import { PhotoViewerScreen } from '@ui/features/photoViewer';
 import { PlayerProfileScreen } from '@ui/features/players';
 import { MembershipScreen, useMembershipSync } from '@ui/features/membership';
 import { EditProfileScreen } from '@ui/features/profile';
@@ -19,6 +21,13 @@ export function MainNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="MainTabs" component={MainTabs} options={{ headerShown: false }} />
+
+      <Stack.Screen name="Conversation" getComponent={() => ConversationScreen} />
+      <Stack.Screen
+        name="PhotoViewer"
+        getComponent={() => PhotoViewerScreen}
+        options={{ headerShown: false, animation: 'fade' }}
+      />
 
       <Stack.Screen
         name="CityPicker"

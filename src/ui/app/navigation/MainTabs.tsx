@@ -2,10 +2,13 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import { InboxScreen } from '@ui/features/chat';
 import { DiscoverScreen } from '@ui/features/discover';
 import { MyMatchesScreen } from '@ui/features/myMatches';
 import { ProfileScreen } from '@ui/features/profile';
+import { formatBadgeCount } from '@ui/shared/components/CountBadge';
 import { Icon, type IconName } from '@ui/shared/components/Icon';
+import { useUnreadCounts } from '@ui/shared/hooks/useUnreadCounts';
 import type { MainTabParamList } from '@ui/shared/navigation/routes';
 import { sizes, typography, useTheme } from '@ui/shared/theme';
 import type { ReactNode } from 'react';
@@ -35,6 +38,8 @@ export function MainTabs(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { direct, match, group } = useUnreadCounts();
+  const unreadCount = direct + match + group;
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -53,6 +58,20 @@ export function MainTabs(): ReactNode {
         name="MyMatches"
         getComponent={() => MyMatchesScreen}
         options={createTabOptions(t('myMatches.title'), 'calendar-check', 'calendar-check-outline')}
+      />
+      <Tabs.Screen
+        name="Inbox"
+        getComponent={() => InboxScreen}
+        options={{
+          ...createTabOptions(t('chat.inbox.title'), 'message-text', 'message-text-outline'),
+          tabBarAccessibilityLabel: t('chat.inbox.tabLabel', { count: unreadCount }),
+          tabBarBadge: unreadCount > 0 ? formatBadgeCount(unreadCount) : undefined,
+          tabBarBadgeStyle: {
+            color: colors.onPrimary,
+            fontSize: typography.badge.fontSize,
+            fontWeight: typography.badge.fontWeight,
+          },
+        }}
       />
       <Tabs.Screen
         name="Profile"

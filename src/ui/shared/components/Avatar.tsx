@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ProtectedImage } from '../media/ProtectedImage';
 import { AVATAR_COLORS, avatarSizes, radii } from '../theme';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 
 const TEXT_VARIANTS = { small: 'badge', medium: 'tab', large: 'title' } as const;
 
@@ -37,10 +39,20 @@ export function Avatar({ player, size = 'medium' }: AvatarProps): ReactNode {
       <AppText variant={TEXT_VARIANTS[size]} color="onAvatar" allowFontScaling={false}>
         {getInitials(player.displayName)}
       </AppText>
+      {player.displayName.trim() === '' && (
+        <Icon name="account-outline" size="illustration" color="onAvatar" />
+      )}
+      {player.photoUrl !== null && <ProtectedImage path={player.photoUrl} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
+  avatar: {
+    flexDirection: 'row',
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
 });

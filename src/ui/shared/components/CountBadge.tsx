@@ -6,6 +6,10 @@ import { AppText } from './AppText';
 
 const MAX_EXACT_COUNT = 99;
 
+export function formatBadgeCount(count: number): string {
+  return count > MAX_EXACT_COUNT ? `${MAX_EXACT_COUNT}+` : String(count);
+}
+
 /** Renders nothing for a count of 0. */
 export function CountBadge({ count, tone = 'primary' }: { count: number; tone?: Tone }): ReactNode {
   const { colors } = useTheme();
@@ -16,7 +20,7 @@ export function CountBadge({ count, tone = 'primary' }: { count: number; tone?: 
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       <AppText variant="badge" color={foreground} maxFontSizeMultiplier={1.3}>
-        {count > MAX_EXACT_COUNT ? `${MAX_EXACT_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </AppText>
     </View>
   );

@@ -13,7 +13,13 @@ interface PagedListProps<Item> extends FlashListProps<Item> {
   query: PagedQuery<unknown>;
 }
 
-function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
+export function loadNextPage(query: PagedQuery<unknown>): void {
+  if (query.hasNextPage && !query.isFetchingNextPage) {
+    void query.fetchNextPage();
+  }
+}
+
+export function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (query.isFetchingNextPage) {
@@ -43,12 +49,6 @@ function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
 export function PagedList<Item>({ query, ...listProps }: PagedListProps<Item>): ReactNode {
   const refreshControl = useRefreshControl(query.refetch);
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      void query.fetchNextPage();
-    }
-  }
-
   return (
     <FlashList
       refreshControl={refreshControl}
@@ -58,7 +58,7 @@ export function PagedList<Item>({ query, ...listProps }: PagedListProps<Item>): 
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListFooterComponent={<NextPageStatus query={query} />}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       {...listProps}
     />
   );

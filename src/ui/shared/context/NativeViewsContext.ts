@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { ImageProps } from 'react-native';
 
 import type { MapViewProps } from '../maps/MapViewProps';
 import { createRequiredContext } from './createRequiredContext';
@@ -16,11 +17,19 @@ export interface DateTimePickerProps {
   onClose: () => void;
 }
 
+/** An image whose request carries an Authorization header. */
+export interface RemoteImageProps extends Pick<ImageProps, 'resizeMode' | 'style'> {
+  uri: string;
+  authorization: string;
+  onError: () => void;
+}
+
 /** Views that need native code. An entry point supplies them. */
 export interface NativeViews {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Absent in a build without a Google Maps API key. */
   MapView?: ComponentType<MapViewProps>;
+  RemoteImage: ComponentType<RemoteImageProps>;
 }
 
 export const [NativeViewsContext, useNativeViews] =

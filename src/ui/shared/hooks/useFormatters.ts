@@ -20,6 +20,8 @@ const RELATIVE_DAYS_BY_OFFSET: Partial<Record<number, 'yesterday' | 'today' | 't
 };
 
 interface Formatters {
+  /** The instant as a date whose fields read as the device's wall clock. */
+  toDeviceDate: (instant: Date | string) => Date;
   /** "6:30 PM" or "18:30", as the device is set. */
   formatTime: (time: Date | TimeOfDay) => string;
   /** "Fri, Jan 8", with the year when it is not the current one. */
@@ -45,8 +47,9 @@ export function useFormatters(): Formatters {
   const { t } = useTranslation();
   const { clock, deviceLocale } = useServices();
 
-  const toDeviceDate = (instant: Date): Date =>
-    toZonedDate(instant, deviceLocale.getUtcOffsetMinutes(instant));
+  function toDeviceDate(instant: Date | string): Date {
+    return toZonedDate(instant, deviceLocale.getUtcOffsetMinutes(new Date(instant)));
+  }
 
   function formatTime(time: Date | TimeOfDay): string {
     return format(
@@ -64,6 +67,7 @@ export function useFormatters(): Formatters {
   }
 
   return {
+    toDeviceDate,
     formatTime,
     formatDate,
     formatRelativeDay(date, today) {
@@ -71,7 +75,7 @@ export function useFormatters(): Formatters {
       return relativeDay && t(`common.${relativeDay}`);
     },
     formatInstant(instant) {
-      const deviceDate = toDeviceDate(new Date(instant));
+      const deviceDate = toDeviceDate(instant);
       const date = toCalendarDate(deviceDate);
       const relativeDay = findRelativeDay(date, toCalendarDate(toDeviceDate(clock.now())));
       return t(`common.dayAndTime.${relativeDay ?? 'other'}`, {

@@ -2,7 +2,7 @@ import type { DiscoverFilters } from '@domain/discoverFilters';
 import type { AllowanceAction } from '@domain/membership';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { City, VerifyBody } from '@sidefoot/api-contract';
+import type { Attachment, City, VerifyBody } from '@sidefoot/api-contract';
 import type { Coordinates } from '@sidefoot/api-contract/distance';
 
 /** The limit that led to Membership. After a purchase, the user returns to the screen that hit it. */
@@ -15,6 +15,7 @@ export type MainTabParamList = {
   /** `search` replaces the city and the filters. Omitted filters take their defaults. */
   Discover: { search?: { city: City } & Partial<DiscoverFilters> } | undefined;
   MyMatches: undefined;
+  Inbox: undefined;
   Profile: undefined;
 };
 
@@ -37,6 +38,10 @@ export type RootStackParamList = {
   VenuePicker: { pickerId: string; city: City };
   NewVenue: { pickerId: string; city: City; name: string };
   VenuePin: { pickerId: string; city: City; pin: Coordinates | null };
+
+  // Chat
+  Conversation: { conversationId: string };
+  PhotoViewer: { photos: Attachment[]; initialIndex: number };
 
   // Matches
   MatchDetail: { matchId: string };

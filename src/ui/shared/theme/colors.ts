@@ -5,6 +5,7 @@ const brandColors = {
   onHeroSecondary: '#D1FAE5',
   logoBackground: '#047857',
   onAvatar: '#FFFFFF',
+  photoBackdrop: '#000000',
   switchThumb: '#FFFFFF',
 };
 

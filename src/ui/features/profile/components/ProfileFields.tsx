@@ -6,13 +6,15 @@ import { createLengthRule } from '@ui/shared/forms/lengthRule';
 import { LevelField } from '@ui/shared/forms/LevelField';
 import { TextField } from '@ui/shared/forms/TextField';
 import type { ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ProfileFormValues } from '../hooks/useSaveProfile';
+import { ProfilePhotoField } from './ProfilePhotoField';
 
 export function ProfileFields({ control }: { control: Control<ProfileFormValues> }): ReactNode {
   const { t } = useTranslation();
+  const displayName = useWatch({ control, name: 'displayName' });
   const { field: positionField } = useController({ control, name: 'position' });
   const positionChoices = POSITIONS.map(position => ({
     value: position,
@@ -22,6 +24,7 @@ export function ProfileFields({ control }: { control: Control<ProfileFormValues>
 
   return (
     <>
+      <ProfilePhotoField displayName={displayName} />
       <TextField
         control={control}
         name="displayName"

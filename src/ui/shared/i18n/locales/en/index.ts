@@ -1,11 +1,14 @@
 export { auth } from './auth';
+export { chat } from './chat';
 export { cities } from './cities';
 export { common } from './common';
+export { composer } from './composer';
 export { discover } from './discover';
 export { matchCard } from './matchCard';
 export { matchDetail } from './matchDetail';
 export { matchForm } from './matchForm';
 export { membership } from './membership';
+export { media } from './media';
 export { myMatches } from './myMatches';
 export { notifications } from './notifications';
 export { players } from './players';

@@ -1,0 +1,97 @@
+import type { Message } from '@sidefoot/api-contract';
+import { MESSAGE_BODY_LENGTH } from '@sidefoot/api-contract/constants';
+import { ActionSheet } from '@ui/shared/components/ActionSheet';
+import { IconButton } from '@ui/shared/components/IconButton';
+import { Composer } from '@ui/shared/composer/Composer';
+import { useDraftText } from '@ui/shared/composer/useDraftText';
+import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
+import { UploadList } from '@ui/shared/media/UploadList';
+import { useFilePicker } from '@ui/shared/media/useFilePicker';
+import { useUploads } from '@ui/shared/media/useUploads';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
+
+import { useOutgoingActions } from '../hooks/useOutgoingMessages';
+import { getPreviewText, toMessagePreview } from '../messagePreview';
+
+interface MessageComposerProps {
+  conversationId: string;
+  replyTarget: Message | undefined;
+  onReplyEnd: () => void;
+}
+
+export function MessageComposer({
+  conversationId,
+  replyTarget,
+  onReplyEnd,
+}: MessageComposerProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [text, setText] = useDraftText(conversationId);
+  const [isAttachSheetOpen, setIsAttachSheetOpen] = useState(false);
+  const uploads = useUploads();
+  const { camera, library, pdf } = useFilePicker(uploads.remainingCount, uploads.addFile);
+  const { sendDraft } = useOutgoingActions(conversationId);
+  const body = text.trim();
+  const canAttach = isOnline && uploads.remainingCount > 0;
+
+  function sendMessage(): void {
+    sendDraft({
+      clientMessageId: generateUuid(),
+      body,
+      attachments: uploads.attachments,
+      replyToId: replyTarget?.id ?? null,
+      replyTo: replyTarget ? toMessagePreview(replyTarget) : null,
+    });
+    setText('');
+    uploads.clearUploads();
+    onReplyEnd();
+  }
+
+  return (
+    <>
+      <UploadList uploads={uploads} />
+      <Composer
+        placeholder={t('chat.placeholder')}
+        text={text}
+        maxLength={MESSAGE_BODY_LENGTH.max}
+        canSend={uploads.isComplete && (body !== '' || uploads.attachments.length > 0)}
+        reply={
+          replyTarget && {
+            id: replyTarget.id,
+            title: replyTarget.author.displayName,
+            text: getPreviewText(toMessagePreview(replyTarget)),
+            onCancel: onReplyEnd,
+          }
+        }
+        leadingButton={
+          <IconButton
+            icon="paperclip"
+            isBordered
+            label={t('media.attach')}
+            isDisabled={!canAttach}
+            onPress={() => setIsAttachSheetOpen(true)}
+          />
+        }
+        inputButton={
+          <IconButton
+            icon="camera-outline"
+            color="textSecondary"
+            label={t('chat.camera')}
+            isDisabled={!canAttach || camera.isDisabled}
+            onPress={camera.onPress}
+          />
+        }
+        onChangeText={setText}
+        onSend={sendMessage}
+      />
+      <ActionSheet
+        isOpen={isAttachSheetOpen}
+        title={t('media.attach')}
+        actions={[camera, library, pdf]}
+        onClose={() => setIsAttachSheetOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import { NetworkError } from '@data/api/errors';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  fillField,
+  openScreen,
+  pressButton,
+  pressDialogButton,
+  renderApp,
+  restartApp,
+  server,
+  setUpAppTests,
+  waitForSocket,
+} from '../../../../test/app';
+
+setUpAppTests();
+
+/** Opens a direct conversation as the recipient of one message. */
+async function openChat() {
+  const chat = await server.createTestDirectChat();
+  await server.sendTestMessage(chat.sender.id, chat.conversationId, { body: 'Who has a ball?' });
+  const app = await renderApp({ user: chat.recipient });
+  await waitForSocket(app.services);
+  openScreen('Conversation', { conversationId: chat.conversationId });
+  await screen.findByText('Who has a ball?');
+  return { ...chat, ...app };
+}
+
+async function sendText(text: string) {
+  await fillField('Write a message', text);
+  await pressButton('Send');
+}
+
+function listLoadedBodies() {
+  return screen
+    .UNSAFE_getByProps({ testID: 'message-list' })
+    .props.data.map(row => row.message.body);
+}
+
+it('acceptance check 8: shows 1 ball after the first tap and 0 after the second', async () => {
+  await openChat();
+
+  await pressButton('0 balls');
+  await pressButton('1 ball');
+
+  expect(await screen.findByRole('button', { name: '0 balls' })).toBeOnTheScreen();
+});
+
+it('sends a reply with a quote', async () => {
+  const { conversationId, sender } = await openChat();
+  fireEvent(screen.getByText('Who has a ball?'), 'longPress');
+  await pressDialogButton('Reply');
+
+  await sendText('I do');
+
+  await waitFor(async () =>
+    expect((await server.listTestMessages(sender, conversationId))[0]).toMatchObject({
+      body: 'I do',
+      replyTo: { body: 'Who has a ball?' },
+    }),
+  );
+});
+
+it('stores one message when Retry follows a lost response', async () => {
+  const { conversationId, sender, services } = await openChat();
+  const sendRequest = jest.spyOn(services.realtime, 'sendRequest');
+  await fillField('Write a message', 'I do');
+  sendRequest.mockRejectedValueOnce(new NetworkError());
+  await pressButton('Send');
+  await screen.findByText('Not sent');
+  const [, firstAttempt] = sendRequest.mock.calls.find(([type]) => type === 'message.send');
+
+  await pressButton('Retry');
+  await waitFor(() => expect(listLoadedBodies()).toContain('I do'));
+  await server.sendTestMessage(
+    services.sessionStore.getSession().userId,
+    conversationId,
+    firstAttempt,
+  );
+
+  expect(await server.listTestMessages(sender, conversationId)).toHaveLength(2);
+});
+
+it.each([3, 45])('shows %i messages from a disconnection once and in order', async messageCount => {
+  const { conversationId, sender, device } = await openChat();
+  act(() => device.networkMonitor.setConnected(false));
+  const bodies = Array.from({ length: messageCount }, (_, index) => `Missed ${index}`);
+  for (const body of bodies) {
+    await server.sendTestMessage(sender.id, conversationId, { body });
+  }
+
+  act(() => device.networkMonitor.setConnected(true));
+
+  await waitFor(() => {
+    fireEvent(screen.getByTestId('message-list'), 'startReached');
+    expect(listLoadedBodies()).toEqual(['Who has a ball?', ...bodies]);
+  });
+});
+
+it('disables sending and keeps the messages while offline', async () => {
+  const { device } = await openChat();
+  await fillField('Write a message', 'I do');
+
+  act(() => device.networkMonitor.setConnected(false));
+
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  expect(screen.getByText('Who has a ball?')).toBeOnTheScreen();
+});
+
+it('restores unsent text after a restart', async () => {
+  const { conversationId, device } = await openChat();
+  await fillField('Write a message', 'Half a thought');
+
+  await restartApp(device);
+  await screen.findByRole('heading', { name: 'Discover' });
+  openScreen('Conversation', { conversationId });
+
+  expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+});

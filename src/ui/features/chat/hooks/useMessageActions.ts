@@ -1,0 +1,73 @@
+import { deleteMessage } from '@data/endpoints/conversations';
+import { queryKeys } from '@data/query/queryKeys';
+import type { Conversation, Message } from '@sidefoot/api-contract';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import type { SheetAction } from '@ui/shared/components/ActionSheet';
+import { useConfirm } from '@ui/shared/components/ConfirmProvider';
+import { useServices } from '@ui/shared/context/ServicesContext';
+import { useCurrentUser } from '@ui/shared/hooks/useCurrentUser';
+import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
+import { useShowError } from '@ui/shared/hooks/useShowError';
+import { useTranslation } from 'react-i18next';
+
+import { useToggleReaction } from './useToggleReaction';
+
+/** Returns a function that lists the actions of a message's long-press sheet. */
+export function useMessageActions(
+  conversation: Conversation,
+  onReply: (message: Message) => void,
+): (message: Message) => SheetAction[] {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const userId = useCurrentUser().id;
+  const isOnline = useIsOnline();
+  const askConfirmation = useConfirm();
+  const showError = useShowError();
+  const toggleReaction = useToggleReaction();
+  const deleteMutation = useMutation({
+    mutationFn: (messageId: string) => deleteMessage(api, messageId),
+    onSuccess: () =>
+      queryClient.invalidateQueries({ queryKey: queryKeys.messages(conversation.id) }),
+    onError: showError,
+  });
+
+  function confirmDeletion(message: Message): void {
+    askConfirmation({
+      title: t('chat.messageActions.deleteTitle'),
+      message: t('chat.messageActions.deleteMessage'),
+      confirmLabel: t('chat.messageActions.delete'),
+      isDestructive: true,
+      onConfirm: () => deleteMutation.mutate(message.id),
+    });
+  }
+
+  return message => {
+    const isDisabled = !isOnline || conversation.isReadOnly;
+    const hasReacted = message.ballReactions.includes(userId);
+    const actions: SheetAction[] = [
+      {
+        icon: 'reply',
+        title: t('chat.messageActions.reply'),
+        isDisabled,
+        onPress: () => onReply(message),
+      },
+      {
+        icon: 'soccer',
+        title: t(hasReacted ? 'chat.messageActions.removeReaction' : 'chat.messageActions.react'),
+        isDisabled,
+        onPress: () => toggleReaction(message.id),
+      },
+    ];
+    if (message.authorId === userId) {
+      actions.push({
+        icon: 'delete-outline',
+        title: t('chat.messageActions.delete'),
+        isDestructive: true,
+        isDisabled: !isOnline,
+        onPress: () => confirmDeletion(message),
+      });
+    }
+    return actions;
+  };
+}

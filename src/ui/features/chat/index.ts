@@ -1,0 +1,2 @@
+export { ConversationScreen } from './screens/ConversationScreen';
+export { InboxScreen } from './screens/InboxScreen';

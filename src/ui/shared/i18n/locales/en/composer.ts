@@ -1,0 +1,4 @@
+export const composer = {
+  send: 'Send',
+  cancelReply: 'Cancel reply',
+} as const;

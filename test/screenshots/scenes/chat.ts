@@ -1,0 +1,66 @@
+import {
+  fillField,
+  openTab,
+  pressButton,
+  setNetworkConnected,
+  signInAs,
+  waitForText,
+} from '../../e2e/steps';
+import { failRequests, suspendRequests } from '../interception';
+
+async function openInbox(page, login = 'player') {
+  await signInAs(page, login);
+  await openTab(page, 'Inbox');
+}
+
+async function openMatchChat(page) {
+  await openInbox(page);
+  await pressButton(page, /^Floodlight 7s,/);
+}
+
+export const scenes = {
+  inbox: openInbox,
+  async inboxEmpty(page) {
+    await openInbox(page, 'atLimit');
+    await openTab(page, 'Direct');
+  },
+  async inboxError(page) {
+    await failRequests(page, /api\/conversations\?/);
+    await openInbox(page);
+  },
+  conversation: openMatchChat,
+  async conversationLoading(page) {
+    await suspendRequests(page, /\/messages\?/);
+    await openMatchChat(page);
+  },
+  async directOffline(page) {
+    await openInbox(page);
+    await openTab(page, 'Direct');
+    await pressButton(page, /^Maya R/);
+    await waitForText(page, 'Any room');
+    await setNetworkConnected(page, false);
+  },
+  async messageActions(page) {
+    await openMatchChat(page);
+    await page.getByRole('button', { name: 'Bringing the bibs' }).click({ delay: 800 });
+  },
+  async replyWithUpload(page) {
+    await scenes.messageActions(page);
+    await pressButton(page, 'Reply');
+    await fillField(page, 'Write a message', 'See you all there');
+    await pressButton(page, 'Attach');
+    const fileChooser = page.waitForEvent('filechooser');
+    await pressButton(page, 'Choose a PDF');
+    await (
+      await fileChooser
+    ).setFiles({
+      name: 'Team sheet.pdf',
+      mimeType: 'application/pdf',
+      buffer: Buffer.from('%PDF-1.4\n'),
+    });
+  },
+  async photoViewer(page) {
+    await openMatchChat(page);
+    await pressButton(page, 'Open photo 1 of 1');
+  },
+};
