@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
 import { SMTPServer } from 'smtp-server';
@@ -15,8 +16,8 @@ export async function startSmtpServer(port = 0) {
   });
   await once(smtpServer.listen(port, '127.0.0.1'), 'listening');
   return {
-    url: `smtp://127.0.0.1:${smtpServer.server.address().port}`,
+    url: `smtp://127.0.0.1:${(smtpServer.server.address() as AddressInfo).port}`,
     messages,
-    closeServer: () => new Promise(resolve => smtpServer.close(resolve)),
+    closeServer: () => new Promise<void>(resolve => smtpServer.close(resolve)),
   };
 }
