@@ -43,6 +43,8 @@ const configSchema = databaseConfigSchema.extend({
   APNS_KEY_ID: z.string().optional(),
   APNS_PRIVATE_KEY: es256PrivateKey.optional(),
   APNS_TOPIC: z.string().optional(),
+  IOS_APP_IDS: commaSeparatedList.default([]),
+  ANDROID_CERT_FINGERPRINTS: commaSeparatedList.default([]),
 });
 
 export type Config = z.infer<typeof configSchema>;

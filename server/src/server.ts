@@ -19,6 +19,7 @@ import { registerMatchRoutes } from './modules/matches/routes';
 import { registerMediaRoutes } from './modules/media/routes';
 import { registerMembershipRoutes } from './modules/membership/routes';
 import { registerNotificationRoutes } from './modules/notifications/routes';
+import { registerPageRoutes } from './modules/pages/routes';
 import { registerPlayerRoutes } from './modules/players/routes';
 import { registerUserRoutes } from './modules/users/routes';
 import { registerVenueRoutes } from './modules/venues/routes';
@@ -59,6 +60,7 @@ export async function buildServer(context: ServiceContext): Promise<FastifyInsta
   await registerMediaRoutes(server, context);
   registerMembershipRoutes(server, context);
   registerNotificationRoutes(server, context);
+  registerPageRoutes(server, context);
   registerPlayerRoutes(server, context);
   registerUserRoutes(server, context);
   registerVenueRoutes(server, context);

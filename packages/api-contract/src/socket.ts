@@ -51,6 +51,9 @@ interface ServerPayloads {
   };
   'match.changed': { matchId: string };
   'match.status': { matchId: string; status: MatchStatus };
+  'notification.new': { notificationId: string };
+  /** Tells a device without APNs to poll now. */
+  'push.queued': object;
   'participation.changed': { matchId: string; userId: string; state: ParticipationState };
 }
 

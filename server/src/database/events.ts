@@ -20,6 +20,7 @@ export type DomainEvent =
   | { type: 'match.status'; matchId: string; status: MatchStatus }
   | { type: 'notification.new'; userId: string; notificationId: string }
   | { type: 'participation.changed'; matchId: string; userId: string; state: ParticipationState }
+  | { type: 'push.queued'; userId: string; sessionId: string }
   | { type: 'session.ended'; userId: string; sessionId: string };
 
 export type EventOf<Type extends DomainEvent['type']> = Extract<DomainEvent, { type: Type }>;

@@ -7,6 +7,7 @@ import {
   deliverReaction,
 } from './conversationDelivery';
 import type { RealtimeContext } from './handleFrame';
+import { sendFrame } from './SocketRegistry';
 
 async function findMatchAudience(context: RealtimeContext, matchId: string): Promise<string[]> {
   return [
@@ -48,6 +49,19 @@ async function deliverParticipationChange(
   );
 }
 
+function deliverPushQueued(
+  { registry }: RealtimeContext,
+  { type, userId, sessionId }: EventOf<'push.queued'>,
+): void {
+  const sessions = registry
+    .listUserSessions(userId)
+    .filter(session => session.sessionId === sessionId);
+  sendFrame(
+    sessions.map(session => session.socket),
+    { type, payload: {} },
+  );
+}
+
 function closeSessionSockets(
   { registry }: RealtimeContext,
   { userId, sessionId }: EventOf<'session.ended'>,
@@ -80,6 +94,13 @@ export async function deliverEvent(context: RealtimeContext, event: DomainEvent)
       return deliverMatchStatus(context, event);
     case 'participation.changed':
       return deliverParticipationChange(context, event);
+    case 'notification.new':
+      return context.registry.sendToUsers([event.userId], {
+        type: event.type,
+        payload: { notificationId: event.notificationId },
+      });
+    case 'push.queued':
+      return deliverPushQueued(context, event);
     case 'session.ended':
       return closeSessionSockets(context, event);
   }

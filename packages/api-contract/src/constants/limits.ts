@@ -41,6 +41,8 @@ export const REMINDER_LEAD_HOURS = 2;
 
 // Notifications and links
 export const APP_URL_SCHEME = 'sidefoot';
+/** A web link is the server's URL, this prefix and a deep link path. */
+export const WEB_LINK_PREFIX = '/open';
 export const MAX_EXACT_NOTIFICATION_COUNT = 99;
 
 // Allowances

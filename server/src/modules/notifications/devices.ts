@@ -4,7 +4,7 @@ import { subHours } from 'date-fns/subHours';
 import type { ServiceContext } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import { deleteDeviceToken, lockDeviceToken, replaceDeviceToken } from './deviceRepository';
-import { deletePushesQueuedBefore, dequeuePushes } from './pushQueueRepository';
+import { deletePushesQueuedBefore, deleteQueuedPushes, dequeuePushes } from './pushQueueRepository';
 
 const MAX_MESSAGES_PER_POLL = 20;
 const QUEUED_PUSH_TTL_HOURS = 24;
@@ -23,6 +23,8 @@ export function registerDevice(
       uses24HourClock,
       registeredAt: transaction.clock.now(),
     });
+    // The app registers when it is opened, and its badges then show what was queued.
+    await deleteQueuedPushes(transaction, sessionId);
   });
 }
 

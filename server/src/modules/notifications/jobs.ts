@@ -1,3 +1,5 @@
+import { WEB_LINK_PREFIX } from '@sidefoot/api-contract';
+
 import type { ServiceContext } from '../../context';
 import { enqueueJob, type JobPayloads } from '../../database/jobQueue';
 import { findUser } from '../users/service';
@@ -54,7 +56,7 @@ export async function emailNotification(
     text: [
       title,
       renderBody(notification.body, { actorName, uses24HourClock: false }),
-      `Open in Sidefoot: ${context.config.PUBLIC_URL}${path}`,
+      `Open in Sidefoot: ${context.config.PUBLIC_URL}${WEB_LINK_PREFIX}${path}`,
       'We email urgent changes when a notification may not reach your phone in time. You can turn them off in the app’s settings.',
     ].join('\n\n'),
   });

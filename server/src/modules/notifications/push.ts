@@ -2,6 +2,7 @@ import type { NotificationCategory, PushMessage } from '@sidefoot/api-contract';
 import { addSeconds } from 'date-fns/addSeconds';
 
 import type { ServiceContext } from '../../context';
+import { publishEvents } from '../../database/events';
 import { enqueueJob, type JobPayloads } from '../../database/jobQueue';
 import { findUser } from '../users/service';
 import { renderBody, type NotificationContent } from './content';
@@ -54,11 +55,12 @@ async function pushToDevice(
   device: DeviceRow,
   attempt: PushAttempt,
 ): Promise<boolean> {
-  const { sessionId, token, environment } = device;
+  const { userId, sessionId, token, environment } = device;
   const { message, actorId, attemptNumber } = attempt;
   if (device.platform === 'android') {
     const createdAt = context.clock.now();
     await upsertQueuedPush(context, { ...message, sessionId, actorId, createdAt });
+    await publishEvents(context, [{ type: 'push.queued', userId, sessionId }]);
     return false;
   }
   if (!context.pushSender || !environment) {

@@ -44,3 +44,10 @@ export async function deletePushesQueuedBefore(
 ): Promise<void> {
   await database.deleteFrom('queuedPushes').where('createdAt', '<', time).execute();
 }
+
+export async function deleteQueuedPushes(
+  { database }: DatabaseContext,
+  sessionId: string,
+): Promise<void> {
+  await database.deleteFrom('queuedPushes').where('sessionId', '=', sessionId).execute();
+}
