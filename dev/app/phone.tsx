@@ -12,16 +12,18 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from '../../app.json';
 import { DevControlsOverlay } from './controls/DevControlsOverlay';
 import { FakeBilling } from './fakes/FakeBilling';
+import { FakePush } from './fakes/FakePush';
 
 const dependencies = createNativeDependencies('http://localhost:3000');
 const billing = new FakeBilling(dependencies.apiUrl, dependencies.keyValueStorage);
-const services = createAppServices({ ...dependencies, billing });
+const push = new FakePush(dependencies.permissions, dependencies.push);
+const services = createAppServices({ ...dependencies, billing, push });
 
 function DevPhoneApp(): ReactNode {
   return (
     <Column isFlexible>
       <App services={services} views={nativeViews} />
-      <DevControlsOverlay devApp={{ services, billing }} />
+      <DevControlsOverlay devApp={{ services, billing, push }} />
     </Column>
   );
 }

@@ -4,6 +4,7 @@ import { eraseAccountData } from './accountStorage';
 import { ApiClient } from './api/ApiClient';
 import { ConnectivityMonitor } from './api/ConnectivityMonitor';
 import { SessionStore } from './api/SessionStore';
+import { ignoreRequestFailure, stopPushDelivery } from './pushDelivery';
 import { RealtimeClient } from './realtime/RealtimeClient';
 
 /** The dependencies, and the objects that live as long as the app. None of them needs React. */
@@ -23,6 +24,9 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
   sessionStore.subscribe(() => {
     if (!sessionStore.getSession()) {
       eraseAccountData(keyValueStorage).catch(errorReporter.reportError);
+      stopPushDelivery({ ...dependencies, api, sessionStore })
+        .catch(ignoreRequestFailure)
+        .catch(errorReporter.reportError);
     }
   });
 

@@ -7,6 +7,7 @@ import type { KeyValueStorage } from './KeyValueStorage';
 import type { MediaPicker } from './MediaPicker';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { Permissions } from './Permissions';
+import type { Push } from './Push';
 import type { SecureStorage } from './SecureStorage';
 
 /** Everything that the app needs from the device. An entry point supplies it. */
@@ -22,5 +23,6 @@ export interface AppDependencies {
   mediaPicker: MediaPicker;
   networkMonitor: NetworkMonitor;
   permissions: Permissions;
+  push: Push;
   secureStorage: SecureStorage;
 }

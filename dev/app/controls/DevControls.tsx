@@ -2,6 +2,7 @@ import { Column } from '@ui/shared/components/Stack';
 import type { ReactNode } from 'react';
 
 import type { DevApp } from '../DevApp';
+import { PushControls } from './PushControls';
 import { SignInControls } from './SignInControls';
 import { StoreControls } from './StoreControls';
 
@@ -11,6 +12,7 @@ export function DevControls({ devApp }: { devApp: DevApp }): ReactNode {
     <Column gap="md">
       <SignInControls services={devApp.services} />
       <StoreControls devApp={devApp} />
+      <PushControls push={devApp.push} />
     </Column>
   );
 }

@@ -7,6 +7,7 @@ import { FakeBilling } from './FakeBilling';
 import { FakeMediaPicker } from './FakeMediaPicker';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakePermissions } from './FakePermissions';
+import { FakePush } from './FakePush';
 
 /** A stand-in for every device interface, for the browser preview and the screen tests. */
 export interface FakeDependencies extends AppDependencies {
@@ -15,6 +16,7 @@ export interface FakeDependencies extends AppDependencies {
   mediaPicker: FakeMediaPicker;
   networkMonitor: FakeNetworkMonitor;
   permissions: FakePermissions;
+  push: FakePush;
 }
 
 function createFakeSecureStorage(storage: KeyValueStorage): SecureStorage {
@@ -29,6 +31,7 @@ export function createFakeDependencies(
   apiUrl: string,
   keyValueStorage: KeyValueStorage,
 ): FakeDependencies {
+  const permissions = new FakePermissions();
   return {
     apiUrl,
     billing: new FakeBilling(apiUrl, keyValueStorage),
@@ -43,7 +46,8 @@ export function createFakeDependencies(
     keyValueStorage,
     mediaPicker: new FakeMediaPicker(),
     networkMonitor: new FakeNetworkMonitor(),
-    permissions: new FakePermissions(),
+    permissions,
+    push: new FakePush(permissions),
     secureStorage: createFakeSecureStorage(keyValueStorage),
   };
 }

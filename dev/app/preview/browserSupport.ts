@@ -9,3 +9,6 @@ Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 
 // A browser has no hardware back button, and react-native-web logs an error for each listener.
 BackHandler.addEventListener = () => ({ remove: () => undefined });
+
+// A desktop browser may have no share sheet, so Share.share copies the message.
+navigator.share = data => navigator.clipboard.writeText(data?.text ?? '');

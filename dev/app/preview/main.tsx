@@ -35,6 +35,7 @@ window.previewApp = {
   services,
   fakes,
   billing: fakes.billing,
+  push: fakes.push,
   navigation: navigationRef,
   signInTestLogin: email => signInTestLogin(services, email),
 } satisfies PreviewApp;

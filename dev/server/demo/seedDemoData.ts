@@ -3,6 +3,7 @@ import { seedChats } from './chats';
 import { createDemoMatch } from './matches';
 import { listDemoMatches } from './matchSchedule';
 import { seedMemberships } from './membership';
+import { seedOrganizerActivity } from './organizing';
 import { createTestLogins } from './players';
 
 /** Creates the demo data through the real services, dated relative to the context's clock. */
@@ -13,4 +14,5 @@ export async function seedDemoData(context: DevContext): Promise<void> {
     await createDemoMatch(context, demoMatch);
   }
   await seedChats(context, loginIds);
+  await seedOrganizerActivity(context, loginIds);
 }

@@ -1,5 +1,6 @@
 import type {
   CreateMatchBody,
+  EditMatchBody,
   Match,
   MatchDetail,
   MyMatchesQuery,
@@ -35,4 +36,34 @@ export function joinMatch(api: ApiClient, matchId: string): Promise<Participatio
 
 export function leaveMatch(api: ApiClient, matchId: string): Promise<void> {
   return api.request('POST', `/matches/${matchId}/leave`);
+}
+
+export function editMatch(
+  api: ApiClient,
+  matchId: string,
+  body: EditMatchBody,
+): Promise<MatchDetail> {
+  return api.request('PATCH', `/matches/${matchId}`, { body });
+}
+
+export function deleteMatch(api: ApiClient, matchId: string): Promise<MatchDetail> {
+  return api.request('DELETE', `/matches/${matchId}`);
+}
+
+export type RosterAction = 'confirm' | 'remove' | 'reinstate' | 'hand-over';
+
+export function sendRosterAction(
+  api: ApiClient,
+  matchId: string,
+  userId: string,
+  action: RosterAction,
+): Promise<MatchDetail> {
+  const path = `/matches/${matchId}/roster/${userId}`;
+  return action === 'remove'
+    ? api.request('DELETE', path)
+    : api.request('POST', `${path}/${action}`);
+}
+
+export function getMatchCalendarUrl(api: ApiClient, matchId: string): string {
+  return `${api.apiUrl}/calendar/matches/${matchId}`;
 }

@@ -1,4 +1,11 @@
-import type { Notification, NotificationBadge, Page } from '@sidefoot/api-contract';
+import type {
+  Notification,
+  NotificationBadge,
+  Page,
+  PushMessage,
+  PushMessageList,
+  RegisterDeviceBody,
+} from '@sidefoot/api-contract';
 
 import type { ApiClient } from '../api/ApiClient';
 
@@ -16,4 +23,16 @@ export function fetchNotificationBadge(api: ApiClient): Promise<NotificationBadg
 
 export function markNotificationsRead(api: ApiClient, newestNotificationId: string): Promise<void> {
   return api.request('POST', '/notifications/read', { body: { newestNotificationId } });
+}
+
+export function registerDevice(api: ApiClient, body: RegisterDeviceBody): Promise<void> {
+  return api.request('PUT', '/me/device', { body });
+}
+
+export function unregisterDevice(api: ApiClient, token: string): Promise<void> {
+  return api.request('POST', '/auth/unregister-device', { body: { token } });
+}
+
+export async function pollPushMessages(api: ApiClient): Promise<PushMessage[]> {
+  return (await api.request<PushMessageList>('POST', '/me/device/poll')).items;
 }

@@ -1,5 +1,6 @@
 import type { AppDependencies } from '@domain/AppDependencies';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import Config from 'react-native-config';
 
 import { billing } from './billing';
@@ -8,6 +9,8 @@ import { deviceLocation } from './deviceLocation';
 import { mediaPicker } from './mediaPicker';
 import { createNetworkMonitor } from './networkMonitor';
 import { permissions } from './permissions';
+import { createAndroidPush } from './push/androidPush';
+import { createIosPush } from './push/iosPush';
 import { createSecureStorage } from './secureStorage';
 
 export function createNativeDependencies(apiUrl = Config.API_URL): AppDependencies {
@@ -26,6 +29,7 @@ export function createNativeDependencies(apiUrl = Config.API_URL): AppDependenci
     mediaPicker,
     networkMonitor: createNetworkMonitor(apiUrl),
     permissions,
+    push: Platform.OS === 'ios' ? createIosPush() : createAndroidPush(keyValueStorage),
     secureStorage: createSecureStorage(keyValueStorage),
   };
 }

@@ -15,6 +15,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { AccountProvider } from './AccountProvider';
 import { CrashScreen } from './CrashScreen';
 import { AppNavigation } from './navigation/AppNavigation';
+import { PendingUrlProvider } from './navigation/PendingUrlProvider';
 import { useQueryManagers } from './useQueryManagers';
 
 interface AppProps {
@@ -40,9 +41,11 @@ export function App({ services, views }: AppProps): ReactNode {
                   onError={services.errorReporter.reportError}
                 >
                   <ToastProvider>
-                    <AccountProvider>
-                      <AppNavigation />
-                    </AccountProvider>
+                    <PendingUrlProvider>
+                      <AccountProvider>
+                        <AppNavigation />
+                      </AccountProvider>
+                    </PendingUrlProvider>
                   </ToastProvider>
                 </ErrorBoundary>
               </NativeViewsContext>

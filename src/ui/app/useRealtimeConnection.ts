@@ -6,9 +6,11 @@ import { useIsForeground } from '@ui/shared/hooks/useIsForeground';
 import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
 import { useEffect } from 'react';
 
+import { pollForegroundMessages } from './usePushDelivery';
+
 /** Applies the server's events to the query cache while the app is online and in the foreground. */
 export function useRealtimeConnection(): void {
-  const { realtime } = useServices();
+  const services = useServices();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
@@ -17,9 +19,15 @@ export function useRealtimeConnection(): void {
     if (!isOnline || !isForeground) {
       return undefined;
     }
-    return realtime.connect({
+    return services.realtime.connect({
       onConnected: () => void refetchAfterChange(queryClient, []),
-      onEvent: frame => void applyServerEvent(queryClient, frame),
+      onEvent(frame) {
+        if (frame.type === 'push.queued') {
+          pollForegroundMessages(services);
+        } else {
+          void applyServerEvent(queryClient, frame);
+        }
+      },
     });
-  }, [realtime, queryClient, isOnline, isForeground]);
+  }, [services, queryClient, isOnline, isForeground]);
 }

@@ -1,7 +1,7 @@
 import { ConversationScreen } from '@ui/features/chat';
 import { CityPickerScreen } from '@ui/features/cities';
 import { MatchDetailScreen } from '@ui/features/matchDetail';
-import { CreateMatchScreen } from '@ui/features/matchForm';
+import { CreateMatchScreen, EditMatchScreen } from '@ui/features/matchForm';
 import { NotificationsScreen } from '@ui/features/notifications';
 import { PhotoViewerScreen } from '@ui/features/photoViewer';
 import { PlayerProfileScreen } from '@ui/features/players';
@@ -11,13 +11,17 @@ import { NewVenueScreen, VenuePickerScreen, VenuePinScreen } from '@ui/features/
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePushDelivery } from '../usePushDelivery';
 import { MainTabs } from './MainTabs';
+import { useOpenPendingUrl } from './PendingUrlProvider';
 import { createModalOptions, Stack, STACK_OPTIONS } from './stack';
 
 /** Metro inlines imports at their first use, so getComponent loads a feature when it is first opened. */
 export function MainNavigator(): ReactNode {
   const { t } = useTranslation();
   useMembershipSync();
+  usePushDelivery();
+  useOpenPendingUrl();
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="MainTabs" component={MainTabs} options={{ headerShown: false }} />
@@ -65,6 +69,11 @@ export function MainNavigator(): ReactNode {
         name="CreateMatch"
         getComponent={() => CreateMatchScreen}
         options={createModalOptions(t('matchForm.createTitle'))}
+      />
+      <Stack.Screen
+        name="EditMatch"
+        getComponent={() => EditMatchScreen}
+        options={createModalOptions(t('matchForm.editTitle'))}
       />
 
       <Stack.Screen

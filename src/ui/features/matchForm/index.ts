@@ -1,1 +1,2 @@
 export { CreateMatchScreen } from './screens/CreateMatchScreen';
+export { EditMatchScreen } from './screens/EditMatchScreen';

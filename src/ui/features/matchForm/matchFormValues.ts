@@ -1,5 +1,16 @@
-import { parseCalendarDate, type CalendarDate, type TimeOfDay } from '@domain/dates';
-import type { CreateMatchBody, SkillLevel, Venue } from '@sidefoot/api-contract';
+import {
+  parseCalendarDate,
+  splitLocalTime,
+  type CalendarDate,
+  type TimeOfDay,
+} from '@domain/dates';
+import type {
+  CreateMatchBody,
+  EditMatchBody,
+  Match,
+  SkillLevel,
+  Venue,
+} from '@sidefoot/api-contract';
 import { i18n } from '@ui/shared/i18n';
 import { format } from 'date-fns/format';
 
@@ -49,4 +60,27 @@ export function toMatchBody(values: MatchFormValues): CreateMatchBody {
     venueId: venue.id,
     startLocal: `${date}T${time}`,
   };
+}
+
+export function toFormValues(match: Match): MatchFormValues {
+  const { title, venue, durationMin, capacity, skillLevel, autoConfirm, notes } = match;
+  return {
+    title,
+    venue,
+    ...splitLocalTime(match.startLocal),
+    durationMin,
+    capacity,
+    skillLevel,
+    autoConfirm,
+    notes,
+    feeNote: match.feeNote ?? '',
+  };
+}
+
+/** Omits the unchanged fields, so that saving cannot undo an edit from another device. */
+export function getMatchChanges(match: Match, values: MatchFormValues): EditMatchBody {
+  const originalBody: Record<string, unknown> = toMatchBody(toFormValues(match));
+  return Object.fromEntries(
+    Object.entries(toMatchBody(values)).filter(([field, value]) => value !== originalBody[field]),
+  );
 }

@@ -6,7 +6,7 @@ import { Sheet } from './Sheet';
 
 export interface SheetAction extends Pick<
   ListRowProps,
-  'icon' | 'title' | 'subtitle' | 'isDestructive' | 'isDisabled'
+  'icon' | 'leading' | 'title' | 'subtitle' | 'isDestructive' | 'isDisabled'
 > {
   onPress: () => void;
 }
@@ -28,8 +28,8 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
   return (
     <Sheet {...sheetProps}>
       <CardGroup>
-        {actions.map(action => (
-          <ListRow key={action.title} {...action} onPress={() => runAction(action)} />
+        {actions.map((action, index) => (
+          <ListRow key={index} {...action} onPress={() => runAction(action)} />
         ))}
       </CardGroup>
     </Sheet>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 
-import { createThemedStyles, radii, sizes, type ColorName } from '../theme';
+import { createThemedStyles, radii, sizes, useTheme, type ColorName } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -10,6 +11,8 @@ interface IconButtonProps {
   label: string;
   color?: ColorName;
   isBordered?: boolean;
+  /** Shows progress and ignores taps. */
+  isLoading?: boolean;
   isDisabled?: boolean;
   onPress: () => void;
 }
@@ -17,20 +20,27 @@ interface IconButtonProps {
 export function IconButton({
   icon,
   label,
-  color,
+  color = 'text',
   isBordered,
+  isLoading,
   isDisabled,
   onPress,
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
+  const { colors } = useTheme();
   return (
     <Touchable
       aria-label={label}
+      aria-busy={isLoading}
       disabled={isDisabled}
       style={[styles.button, isBordered && styles.bordered]}
-      onPress={() => onPress()}
+      onPress={isLoading ? undefined : () => onPress()}
     >
-      <Icon name={icon} size="large" color={color} />
+      {isLoading ? (
+        <ActivityIndicator color={colors[color]} />
+      ) : (
+        <Icon name={icon} size="large" color={color} />
+      )}
     </Touchable>
   );
 }

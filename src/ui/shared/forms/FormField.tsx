@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { spacing } from '../theme';
+import { useInvalidFieldRef } from './invalidFields';
 
 export interface FormFieldProps {
   label: string;
@@ -18,8 +19,9 @@ export function FormField({
   children,
 }: FormFieldProps & { children: ReactNode }): ReactNode {
   const message = error ?? hint;
+  const fieldRef = useInvalidFieldRef(error !== undefined);
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} style={styles.field}>
       <AppText variant="label" color="textSecondary">
         {label}
       </AppText>

@@ -21,7 +21,18 @@ export function ViewerStateBadge({ match }: { match: Match }): ReactNode {
     );
   }
   if (isOrganizer) {
-    return <Badge tone="primary" icon="whistle" label={t('matchCard.states.organizing')} />;
+    return (
+      <>
+        <Badge tone="primary" icon="whistle" label={t('matchCard.states.organizing')} />
+        {match.pendingRequestCount > 0 && (
+          <Badge
+            tone="warning"
+            icon="account-plus-outline"
+            label={t('myMatches.requestCount', { count: match.pendingRequestCount })}
+          />
+        )}
+      </>
+    );
   }
   switch (match.viewerState) {
     case 'confirmed':

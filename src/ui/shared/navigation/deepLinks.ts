@@ -4,9 +4,14 @@ import {
   type NavigationAction,
   type PathConfigMap,
 } from '@react-navigation/native';
-import { APP_URL_SCHEME } from '@sidefoot/api-contract/constants';
+import { APP_URL_SCHEME, WEB_LINK_PREFIX } from '@sidefoot/api-contract/constants';
 
 import type { RootStackParamList } from './routes';
+
+interface LinkedRoute {
+  name: string;
+  params?: object;
+}
 
 /** An id ends up in a request path, so a link may supply nothing but a UUID. */
 const UUID_PATTERN = '([0-9a-f-]{36})';
@@ -16,16 +21,29 @@ const PATHS_BY_SCREEN: PathConfigMap<RootStackParamList> = {
   Notifications: 'notifications',
 };
 
-/** Returns the path of a sidefoot:// URL or of a URL under apiUrl, and undefined for any other URL. */
+export function getWebLink(path: string, apiUrl: string): string {
+  return `${apiUrl}${WEB_LINK_PREFIX}${path}`;
+}
+
+/** Returns the path of a sidefoot:// URL or of a web link, and undefined for any other URL. */
 export function getDeepLinkPath(url: string, apiUrl: string): string | undefined {
-  const prefix = [`${APP_URL_SCHEME}://`, `${apiUrl}/`].find(candidate =>
+  const prefix = [`${APP_URL_SCHEME}://`, getWebLink('/', apiUrl)].find(candidate =>
     url.startsWith(candidate),
   );
   return prefix && `/${url.slice(prefix.length).replace(/[?#].*/s, '')}`;
 }
 
+function findRoute(path: string): LinkedRoute | undefined {
+  return getStateFromPath(path, { screens: PATHS_BY_SCREEN })?.routes[0];
+}
+
 /** Returns the action that opens a path such as /matches/<id>, or undefined for an unknown path. */
 export function createDeepLinkAction(path: string): NavigationAction | undefined {
-  const route = getStateFromPath(path, { screens: PATHS_BY_SCREEN })?.routes[0];
+  const route = findRoute(path);
   return route && CommonActions.navigate(route.name, route.params);
+}
+
+export function isRouteAtPath({ name, params }: LinkedRoute, path: string): boolean {
+  const route = findRoute(path);
+  return route?.name === name && JSON.stringify(route.params) === JSON.stringify(params);
 }

@@ -2,7 +2,7 @@ import type { DiscoverFilters } from '@domain/discoverFilters';
 import type { AllowanceAction } from '@domain/membership';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Attachment, City, VerifyBody } from '@sidefoot/api-contract';
+import type { Attachment, City, Match, VerifyBody } from '@sidefoot/api-contract';
 import type { Coordinates } from '@sidefoot/api-contract/distance';
 
 /** The limit that led to Membership. After a purchase, the user returns to the screen that hit it. */
@@ -47,6 +47,7 @@ export type RootStackParamList = {
   MatchDetail: { matchId: string };
   PlayerProfile: { userId: string };
   Notifications: undefined;
+  EditMatch: { match: Match };
   CreateMatch: { city: City };
 };
 

@@ -4,6 +4,7 @@ import { ActionBar } from '@ui/shared/components/ActionBar';
 import { Button } from '@ui/shared/components/Button';
 import { useConfirm } from '@ui/shared/components/ConfirmProvider';
 import { Notice } from '@ui/shared/components/Notice';
+import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,6 +20,7 @@ const NOTICE_STYLES = {
 export function LeaveActionBar({ match, state }: { match: Match; state: LeaveState }): ReactNode {
   const { t } = useTranslation();
   const askConfirmation = useConfirm();
+  const isOnline = useIsOnline();
   const leaveMutation = useMatchMutation(api => leaveMatch(api, match.id));
 
   function confirmLeaving(): void {
@@ -33,7 +35,7 @@ export function LeaveActionBar({ match, state }: { match: Match; state: LeaveSta
   }
 
   return (
-    <ActionBar>
+    <ActionBar hint={isOnline ? undefined : t('matchDetail.offlineHint')}>
       <Notice
         {...NOTICE_STYLES[state]}
         message={t(`matchDetail.hints.${state}`, { position: match.viewerWaitlistPosition ?? '' })}

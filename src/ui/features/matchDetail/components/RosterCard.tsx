@@ -1,7 +1,6 @@
 import { getFreeSpotCount } from '@domain/matches';
 import type { MatchDetail, RosterEntry } from '@sidefoot/api-contract';
 import { AppText } from '@ui/shared/components/AppText';
-import { Avatar } from '@ui/shared/components/Avatar';
 import { Card } from '@ui/shared/components/Card';
 import { Icon } from '@ui/shared/components/Icon';
 import { SectionHeading } from '@ui/shared/components/SectionHeading';
@@ -10,6 +9,9 @@ import { avatarSizes, createThemedStyles, radii, sizes, spacing } from '@ui/shar
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+
+import { ProfileLink } from './ProfileLink';
+import { RosterAvatar } from './RosterAvatar';
 
 const MIN_SCREEN_WIDTH_PER_COLUMN = 74;
 
@@ -23,10 +25,11 @@ function PlayerSpot({
   const { t } = useTranslation();
   const styles = useStyles();
   const isViewer = useAccount().userId === player.userId;
+  const position = player.position && t(`common.shortPositions.${player.position}`);
   return (
-    <View accessible style={styles.spot}>
+    <ProfileLink player={player} style={styles.spot}>
       <View style={styles.avatar}>
-        <Avatar player={player} />
+        <RosterAvatar player={player} />
         {isOrganizer && (
           <View style={styles.organizerMark}>
             <Icon name="whistle" size="small" color="onPrimary" />
@@ -37,9 +40,9 @@ function PlayerSpot({
         {isViewer ? t('matchDetail.roster.you') : player.displayName}
       </AppText>
       <AppText variant="caption" color="textSecondary">
-        {player.position && t(`common.shortPositions.${player.position}`)}
+        {player.visibility === 'blocked' ? t('matchDetail.roster.blocked') : position}
       </AppText>
-    </View>
+    </ProfileLink>
   );
 }
 

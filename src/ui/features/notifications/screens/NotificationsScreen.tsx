@@ -13,6 +13,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NotificationRow } from '../components/NotificationRow';
+import { PushPermissionCard } from '../components/PushPermissionCard';
 import { useMarkNotificationsRead } from '../hooks/useMarkNotificationsRead';
 
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>): ReactNode {
@@ -38,6 +39,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
                 <NotificationRow notification={item} />
               </CardSegment>
             )}
+            ListHeaderComponent={PushPermissionCard}
             ListEmptyComponent={
               <EmptyState
                 icon="bell-outline"

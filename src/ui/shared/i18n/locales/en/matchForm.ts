@@ -1,5 +1,8 @@
 export const matchForm = {
   createTitle: 'Create match',
+  editTitle: 'Edit match',
+  editSubmit: 'Save changes',
+  editHint: 'Players are notified of a new time or venue',
   title: 'Title',
   suggestedTitle: '{{weekday}} {{dayPeriod}} {{teamSize}}v{{teamSize}}',
   dayPeriods: { morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening' },

@@ -6,5 +6,7 @@ export const myMatches = {
     upcoming: 'Matches you join or organize show up here.',
     past: 'Your matches move here after the final whistle.',
   },
+  requestCount_one: '{{count}} request',
+  requestCount_other: '{{count}} requests',
   findMatch: 'Find a match',
 } as const;

@@ -6,4 +6,9 @@ export const notifications = {
   unread: 'New',
   emptyTitle: 'Nothing new yet',
   emptyMessage: 'Confirmations, changes and reminders for your matches show up here.',
+  pushOff: {
+    title: 'Push is off',
+    message: 'Turn it on to hear when a spot opens or a match changes.',
+    actions: { denied: 'Turn on', blocked: 'Settings' },
+  },
 } as const;

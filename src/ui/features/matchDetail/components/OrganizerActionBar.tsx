@@ -1,0 +1,21 @@
+import type { Match } from '@sidefoot/api-contract';
+import { ActionBar } from '@ui/shared/components/ActionBar';
+import { Button } from '@ui/shared/components/Button';
+import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useMatchSharing } from '../hooks/useMatchSharing';
+
+export function OrganizerActionBar({ match }: { match: Match }): ReactNode {
+  const { t } = useTranslation();
+  const { shareMatch } = useMatchSharing(match);
+  const hint = useIsOnline()
+    ? t('matchDetail.organizerHint', { count: match.pendingRequestCount })
+    : t('matchDetail.offlineHint');
+  return (
+    <ActionBar hint={hint}>
+      <Button icon="share-variant-outline" label={t('matchDetail.invite')} onPress={shareMatch} />
+    </ActionBar>
+  );
+}
