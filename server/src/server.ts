@@ -14,6 +14,8 @@ import { registerBillingRoutes } from './modules/billing/routes';
 import { registerCityRoutes } from './modules/cities/routes';
 import { registerConversationRoutes } from './modules/conversations/routes';
 import { registerDownloadRoutes } from './modules/downloads/routes';
+import { registerFeedRoutes } from './modules/groups/feedRoutes';
+import { registerGroupRoutes } from './modules/groups/routes';
 import { registerDiscoverRoutes } from './modules/matches/discoverRoutes';
 import { registerMatchRoutes } from './modules/matches/routes';
 import { registerMediaRoutes } from './modules/media/routes';
@@ -56,6 +58,8 @@ export async function buildServer(context: ServiceContext): Promise<FastifyInsta
   registerConversationRoutes(server, context);
   registerDiscoverRoutes(server, context);
   registerDownloadRoutes(server, context);
+  registerFeedRoutes(server, context);
+  registerGroupRoutes(server, context);
   registerMatchRoutes(server, context);
   await registerMediaRoutes(server, context);
   registerMembershipRoutes(server, context);

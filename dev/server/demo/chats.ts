@@ -48,7 +48,11 @@ const DIRECT_MESSAGES: DemoMessage[] = [
   },
 ];
 
-async function sendDemoMessages(
+export function rewindClock(context: ServiceContext, minutes: number): ServiceContext {
+  return { ...context, clock: { now: () => subMinutes(context.clock.now(), minutes) } };
+}
+
+export async function sendDemoMessages(
   context: ServiceContext,
   conversationId: string,
   authorIds: string[],
@@ -64,11 +68,7 @@ async function sendDemoMessages(
     reactionCount = 0,
   } of messages) {
     const authorId = authorIds[author] as string;
-    const pastContext = {
-      ...context,
-      clock: { now: () => subMinutes(context.clock.now(), minutesAgo) },
-    };
-    const message = await sendMessage(pastContext, authorId, {
+    const message = await sendMessage(rewindClock(context, minutesAgo), authorId, {
       conversationId,
       clientMessageId: randomUUID(),
       body,

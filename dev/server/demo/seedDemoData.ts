@@ -1,5 +1,6 @@
 import type { DevContext } from '../devContext';
 import { seedChats } from './chats';
+import { seedGroups } from './groups';
 import { createDemoMatch } from './matches';
 import { listDemoMatches } from './matchSchedule';
 import { seedMemberships } from './membership';
@@ -15,4 +16,5 @@ export async function seedDemoData(context: DevContext): Promise<void> {
   }
   await seedChats(context, loginIds);
   await seedOrganizerActivity(context, loginIds);
+  await seedGroups(context, loginIds);
 }

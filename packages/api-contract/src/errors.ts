@@ -173,6 +173,23 @@ export const ERROR_DEFINITIONS = {
     message: 'File content is not a valid JPEG, PNG, HEIC or PDF',
     userMessage: 'You can attach JPEG, PNG and HEIC photos, and PDFs.',
   },
+
+  // Groups
+  not_group_member: {
+    status: 403,
+    message: 'userId is not a member of the group',
+    userMessage: 'Join the group first.',
+  },
+  not_group_owner: {
+    status: 403,
+    message: 'userId is not the ownerId of the group',
+    userMessage: 'Only the group’s owner can do that.',
+  },
+  removed_from_group: {
+    status: 403,
+    message: 'userId was removed from the group',
+    userMessage: 'The owner removed you from this group, so you can’t join it again.',
+  },
 } as const satisfies Record<string, ErrorDefinition>;
 
 export type ErrorCode = keyof typeof ERROR_DEFINITIONS;

@@ -13,7 +13,7 @@ export const frameSchema = z.object({
 export type RequestId = z.infer<typeof frameSchema>['requestId'];
 
 /** A resource whose changes a client wants while it is on screen, although the user is not a member. */
-const topicSchema = z.object({ type: z.enum(['match']), id: idSchema });
+const topicSchema = z.object({ type: z.enum(['match', 'group']), id: idSchema });
 export type Topic = z.infer<typeof topicSchema>;
 
 export const CLIENT_PAYLOAD_SCHEMAS = {
@@ -38,7 +38,7 @@ interface ServerPayloads {
   'session.ready': { userId: string };
   'request.ok': unknown;
   'request.error': ErrorResponse;
-  /** The user's read position or mute setting changed, possibly on another device. */
+  /** The user's membership, read position or mute setting changed, possibly on another device. */
   'conversation.changed': { conversationId: string };
   'message.new': Message;
   /** hidden is false when a moderator restores the message. */
@@ -49,6 +49,8 @@ interface ServerPayloads {
     userId: string;
     hasReacted: boolean;
   };
+  /** The group, its members, or one of its posts or comments changed. */
+  'group.changed': { groupId: string };
   'match.changed': { matchId: string };
   'match.status': { matchId: string; status: MatchStatus };
   'notification.new': { notificationId: string };

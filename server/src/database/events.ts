@@ -17,6 +17,7 @@ export type DomainEvent =
   | ({ type: 'message.new' } & MessageIds)
   | ({ type: 'message.hidden'; hidden: boolean } & MessageIds)
   | ({ type: 'reaction.changed'; userId: string; hasReacted: boolean } & MessageIds)
+  | { type: 'group.changed'; groupId: string }
   | { type: 'match.status'; matchId: string; status: MatchStatus }
   | { type: 'notification.new'; userId: string; notificationId: string }
   | { type: 'participation.changed'; matchId: string; userId: string; state: ParticipationState }

@@ -13,6 +13,9 @@ export const timeCursorSchema = z.object({
 });
 export type TimeCursor = z.infer<typeof timeCursorSchema>;
 
+/** The position in a list that is ordered by a sequence number. */
+export const numberCursorSchema = z.int().positive();
+
 export interface PageRequest<Cursor> {
   /** The position of the previous page's last row. */
   after: Cursor | undefined;

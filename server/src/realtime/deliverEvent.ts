@@ -84,6 +84,11 @@ export async function deliverEvent(context: RealtimeContext, event: DomainEvent)
         type: event.type,
         payload: { conversationId: event.conversationId },
       });
+    case 'group.changed':
+      return context.registry.sendToUsers(context.registry.listSubscriberIds(event.groupId), {
+        type: event.type,
+        payload: { groupId: event.groupId },
+      });
     case 'message.new':
       return deliverNewMessage(context, event);
     case 'message.hidden':

@@ -5,6 +5,7 @@ import { ApiError } from '../http/ApiError';
 import { markConversationRead } from '../modules/conversations/inbox';
 import { toggleReaction } from '../modules/conversations/messages';
 import { sendMessage } from '../modules/conversations/sendMessage';
+import { getGroup } from '../modules/groups/groups';
 import { getMatchDetail } from '../modules/matches/getMatchDetail';
 import type { ClientFrame } from './frameParser';
 import type { SocketRegistry, SocketSession } from './SocketRegistry';
@@ -18,6 +19,7 @@ const TOPIC_READERS: Record<
   Topic['type'],
   (context: ServiceContext, userId: string, id: string) => Promise<unknown>
 > = {
+  group: getGroup,
   match: getMatchDetail,
 };
 

@@ -40,6 +40,8 @@ export const NOTIFICATION_TYPES = [
   'match_cancelled',
   'match_handed_over',
   'match_reminder',
+  'post_commented',
+  'comment_replied',
 ] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 

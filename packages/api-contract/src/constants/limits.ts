@@ -57,3 +57,9 @@ export const MAX_UPLOAD_MEGABYTES = 10;
 export const MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024;
 export const MAX_PHOTO_DIMENSION = 2048;
 export const MAX_IMAGE_MEGAPIXELS = 50;
+
+// Groups
+export const GROUP_NAME_LENGTH: Range = { min: 3, max: 60 };
+export const GROUP_DESCRIPTION_LENGTH: Range = { min: 0, max: 500 };
+export const POST_BODY_LENGTH: Range = { min: 0, max: 2000 };
+export const COMMENT_BODY_LENGTH: Range = { min: 1, max: 2000 };

@@ -1,4 +1,4 @@
-create type attachment_parent_type as enum ('message', 'profile');
+create type attachment_parent_type as enum ('message', 'post', 'profile');
 
 create table attachments (
   id uuid primary key default gen_random_uuid(),

@@ -2,7 +2,9 @@ import type { ServiceContext } from '../../context';
 import type { TransactionContext } from '../../database/transaction';
 import { ApiError } from '../../http/ApiError';
 import { findMemberAccess, type MemberAccess } from './inboxRepository';
-import { deleteMember, insertMember, type MemberKey } from './repository';
+import { insertMember, type MemberKey } from './repository';
+
+export { deleteMember as removeChatMember, updateChatTitle } from './repository';
 
 /** The chat of a match has the match's id, and is created with its first member. */
 export async function addMatchChatMember(
@@ -17,7 +19,18 @@ export async function addMatchChatMember(
   );
 }
 
-export { deleteMember as removeChatMember };
+/** The chat of a group has the group's id, and is created with its first member. */
+export async function addGroupChatMember(
+  transaction: TransactionContext,
+  group: { id: string; name: string },
+  userId: string,
+): Promise<void> {
+  await insertMember(
+    transaction,
+    { id: group.id, type: 'group', title: group.name, lastActivityAt: transaction.clock.now() },
+    userId,
+  );
+}
 
 export async function getMemberAccess(
   context: ServiceContext,

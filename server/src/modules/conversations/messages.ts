@@ -1,10 +1,9 @@
 import type { Message, MessagePage, PageQuery } from '@sidefoot/api-contract';
-import { z } from 'zod';
 
 import type { ServiceContext } from '../../context';
 import { runTransaction, type TransactionContext } from '../../database/transaction';
 import { ApiError } from '../../http/ApiError';
-import { createPage, parsePageRequest } from '../../http/paging';
+import { createPage, numberCursorSchema, parsePageRequest } from '../../http/paging';
 import { deleteAttachments, toAttachment } from '../media/service';
 import { lockActiveUser } from '../users/service';
 import { assertCanWrite, getMemberAccess } from './members';
@@ -16,8 +15,6 @@ import {
 } from './messageRepository';
 import { findMessageHistory, type MessageViewRow } from './messageViewRepository';
 import type { MemberKey } from './repository';
-
-const sequenceCursorSchema = z.int32().positive();
 
 export function toMessage(row: MessageViewRow): Message {
   return {
@@ -32,11 +29,11 @@ export async function listMessages(
   member: MemberKey,
   query: PageQuery,
 ): Promise<MessagePage> {
-  const pageRequest = parsePageRequest(sequenceCursorSchema, query);
+  const pageRequest = parsePageRequest(numberCursorSchema, query);
   const { lastSequenceNumber } = await getMemberAccess(context, member);
   const rows = await findMessageHistory(context, member.userId, {
     conversationId: member.conversationId,
-    maxSequenceNumber: pageRequest.after === undefined ? lastSequenceNumber : pageRequest.after - 1,
+    maxSequenceNumber: Math.min(lastSequenceNumber, (pageRequest.after ?? Infinity) - 1),
     rowLimit: pageRequest.rowLimit,
   });
   return {

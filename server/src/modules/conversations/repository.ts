@@ -108,3 +108,15 @@ export function incrementSequenceNumber(
     .returning(['lastSequenceNumber', 'lastPushedSequenceNumber'])
     .executeTakeFirst();
 }
+
+export async function updateChatTitle(
+  { database }: DatabaseContext,
+  conversationId: string,
+  title: string,
+): Promise<void> {
+  await database
+    .updateTable('conversations')
+    .set({ title })
+    .where('id', '=', conversationId)
+    .execute();
+}

@@ -7,6 +7,7 @@ import type { AttachmentParentType } from '../../database/schema';
 import { ApiError } from '../../http/ApiError';
 import { hashSecret } from '../auth/hashSecret';
 import { isMessageVisible } from '../conversations/messages';
+import { isPostVisible } from '../groups/posts';
 import { findAttachment, type AttachmentRow } from '../media/service';
 import { isProfilePhotoVisible } from './repository';
 
@@ -20,6 +21,7 @@ type VisibilityRule = (
 
 const VISIBILITY_RULES: Record<AttachmentParentType, VisibilityRule> = {
   message: isMessageVisible,
+  post: isPostVisible,
   profile: isProfilePhotoVisible,
 };
 
