@@ -11,6 +11,7 @@ export const CACHE_POLICIES: Record<string, CachePolicy> = {
   cities: { staleTimeMs: 0, isPersisted: true },
   conversations: { staleTimeMs: 0, isPersisted: true },
   currentUser: { staleTimeMs: 60_000, isPersisted: true },
+  groups: { staleTimeMs: 0, isPersisted: true },
   matches: { staleTimeMs: 0, isPersisted: true },
   permissions: { staleTimeMs: 0, isPersisted: false },
   messages: { staleTimeMs: 0, isPersisted: true },

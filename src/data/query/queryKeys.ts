@@ -2,6 +2,8 @@ import type { DiscoverFilters } from '@domain/discoverFilters';
 import type { PermissionName } from '@domain/Permissions';
 import type { ConversationType, MyMatchesQuery } from '@sidefoot/api-contract';
 
+import type { GroupSearch } from '../endpoints/groups';
+
 /** A key's first element selects its row in CACHE_POLICIES. A key also matches every longer key in an invalidation. */
 export const queryKeys = {
   currentUser: ['currentUser'],
@@ -30,6 +32,14 @@ export const queryKeys = {
   unreadCounts: ['conversations', 'unreadCounts'],
   conversation: (conversationId: string) => ['conversations', 'detail', conversationId],
   messages: (conversationId: string) => ['messages', conversationId],
+
+  allGroups: ['groups'],
+  groupSearch: (search: GroupSearch) => ['groups', 'search', search],
+  group: (groupId: string) => ['groups', 'detail', groupId],
+  groupMembers: (groupId: string) => ['groups', 'members', groupId],
+  posts: (groupId: string) => ['groups', 'posts', groupId],
+  post: (postId: string) => ['groups', 'post', postId],
+  comments: (postId: string) => ['groups', 'comments', postId],
 
   allNotifications: ['notifications'],
   notificationBadge: ['notifications', 'badge'],

@@ -14,6 +14,8 @@ function listOutdatedKeys({ type, payload }: ServerFrame): QueryKey[] {
     case 'conversation.changed':
     case 'message.new':
       return [queryKeys.allConversations];
+    case 'group.changed':
+      return [queryKeys.allGroups];
     case 'message.hidden':
       return [queryKeys.allConversations, queryKeys.messages(payload.conversationId)];
     case 'reaction.changed':

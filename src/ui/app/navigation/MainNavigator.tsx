@@ -1,5 +1,14 @@
 import { ConversationScreen } from '@ui/features/chat';
 import { CityPickerScreen } from '@ui/features/cities';
+import {
+  CreateGroupScreen,
+  EditGroupScreen,
+  FindGroupsScreen,
+  GroupMembersScreen,
+  GroupScreen,
+  NewPostScreen,
+  PostScreen,
+} from '@ui/features/groups';
 import { MatchDetailScreen } from '@ui/features/matchDetail';
 import { CreateMatchScreen, EditMatchScreen } from '@ui/features/matchForm';
 import { NotificationsScreen } from '@ui/features/notifications';
@@ -31,6 +40,42 @@ export function MainNavigator(): ReactNode {
         name="PhotoViewer"
         getComponent={() => PhotoViewerScreen}
         options={{ headerShown: false, animation: 'fade' }}
+      />
+
+      <Stack.Screen
+        name="FindGroups"
+        getComponent={() => FindGroupsScreen}
+        options={{ title: t('groups.findTitle') }}
+      />
+      <Stack.Screen
+        name="CreateGroup"
+        getComponent={() => CreateGroupScreen}
+        options={createModalOptions(t('groups.form.createTitle'))}
+      />
+      <Stack.Screen
+        name="EditGroup"
+        getComponent={() => EditGroupScreen}
+        options={createModalOptions(t('groups.form.editTitle'))}
+      />
+      <Stack.Screen
+        name="Group"
+        getComponent={() => GroupScreen}
+        options={{ title: t('groups.title') }}
+      />
+      <Stack.Screen
+        name="GroupMembers"
+        getComponent={() => GroupMembersScreen}
+        options={{ title: t('groups.members.title') }}
+      />
+      <Stack.Screen
+        name="NewPost"
+        getComponent={() => NewPostScreen}
+        options={createModalOptions(t('groups.newPost.title'))}
+      />
+      <Stack.Screen
+        name="Post"
+        getComponent={() => PostScreen}
+        options={{ title: t('groups.post.title') }}
       />
 
       <Stack.Screen

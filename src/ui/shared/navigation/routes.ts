@@ -2,7 +2,7 @@ import type { DiscoverFilters } from '@domain/discoverFilters';
 import type { AllowanceAction } from '@domain/membership';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Attachment, City, Match, VerifyBody } from '@sidefoot/api-contract';
+import type { Attachment, City, Group, Match, VerifyBody } from '@sidefoot/api-contract';
 import type { Coordinates } from '@sidefoot/api-contract/distance';
 
 /** The limit that led to Membership. After a purchase, the user returns to the screen that hit it. */
@@ -42,6 +42,15 @@ export type RootStackParamList = {
   // Chat
   Conversation: { conversationId: string };
   PhotoViewer: { photos: Attachment[]; initialIndex: number };
+
+  // Groups
+  FindGroups: undefined;
+  CreateGroup: { city: City };
+  EditGroup: { group: Group };
+  Group: { groupId: string };
+  GroupMembers: { groupId: string };
+  NewPost: { groupId: string };
+  Post: { postId: string };
 
   // Matches
   MatchDetail: { matchId: string };

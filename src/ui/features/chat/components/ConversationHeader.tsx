@@ -3,14 +3,12 @@ import { queryKeys } from '@data/query/queryKeys';
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { Conversation } from '@sidefoot/api-contract';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { ActionSheet, type SheetAction } from '@ui/shared/components/ActionSheet';
+import type { SheetAction } from '@ui/shared/components/ActionSheet';
 import { AppText } from '@ui/shared/components/AppText';
-import { IconButton } from '@ui/shared/components/IconButton';
-import { useServices } from '@ui/shared/context/ServicesContext';
+import { HeaderMenu } from '@ui/shared/components/HeaderMenu';
+import { useApiMutation } from '@ui/shared/hooks/useApiMutation';
 import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
-import { useShowError } from '@ui/shared/hooks/useShowError';
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -44,18 +42,19 @@ function HeaderTitle({
   );
 }
 
-function useConversationActions({ id, isMuted, matchId, peer }: Conversation): SheetAction[] {
+function useConversationActions({
+  id,
+  isMuted,
+  matchId,
+  groupId,
+  peer,
+}: Conversation): SheetAction[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { api } = useServices();
-  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const showError = useShowError();
-  const muteMutation = useMutation({
-    mutationFn: () => setConversationMuted(api, id, !isMuted),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.allConversations }),
-    onError: showError,
-  });
+  const muteMutation = useApiMutation(queryKeys.allConversations, api =>
+    setConversationMuted(api, id, !isMuted),
+  );
 
   const actions: SheetAction[] = [
     {
@@ -72,6 +71,13 @@ function useConversationActions({ id, isMuted, matchId, peer }: Conversation): S
       onPress: () => navigation.navigate('MatchDetail', { matchId }),
     });
   }
+  if (groupId) {
+    actions.push({
+      icon: 'account-group',
+      title: t('groups.viewGroup'),
+      onPress: () => navigation.navigate('Group', { groupId }, { pop: true }),
+    });
+  }
   if (peer) {
     actions.push({
       icon: 'account-outline',
@@ -82,33 +88,17 @@ function useConversationActions({ id, isMuted, matchId, peer }: Conversation): S
   return actions;
 }
 
-/** Fills the stack header, and renders the sheet that its button opens. */
+/** Fills the stack header with the title and the menu. */
 export function ConversationHeader({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const actions = useConversationActions(conversation);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   useLayoutEffect(() => {
     navigation.setOptions({
       headerTitle: () => <HeaderTitle conversation={conversation} />,
-      headerRight: () => (
-        <IconButton
-          icon="dots-horizontal"
-          label={t('chat.options')}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      ),
     } satisfies NativeStackNavigationOptions);
-    return () => navigation.setOptions({ headerRight: undefined });
-  }, [navigation, conversation, t]);
+  }, [navigation, conversation]);
 
-  return (
-    <ActionSheet
-      isOpen={isSheetOpen}
-      title={conversation.title}
-      actions={actions}
-      onClose={() => setIsSheetOpen(false)}
-    />
-  );
+  return <HeaderMenu label={t('chat.options')} title={conversation.title} actions={actions} />;
 }

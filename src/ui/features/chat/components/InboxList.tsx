@@ -31,10 +31,14 @@ function EmptyInbox({ type }: { type: ConversationType }): ReactNode {
       icon="message-text-outline"
       title={t(`chat.inbox.emptyTitles.${type}`)}
       message={t(`chat.inbox.emptyMessages.${type}`)}
-      action={{
-        label: t('chat.inbox.findMatch'),
-        onPress: () => navigation.navigate('MainTabs', { screen: 'Discover' }),
-      }}
+      action={
+        type === 'group'
+          ? { label: t('groups.findTitle'), onPress: () => navigation.navigate('FindGroups') }
+          : {
+              label: t('chat.inbox.findMatch'),
+              onPress: () => navigation.navigate('MainTabs', { screen: 'Discover' }),
+            }
+      }
     />
   );
 }

@@ -1,18 +1,15 @@
 import { toCalendarDate, type CalendarDate } from '@domain/dates';
-import { useNavigation } from '@react-navigation/native';
-import type { Author, Conversation, Message } from '@sidefoot/api-contract';
+import type { Conversation, Message } from '@sidefoot/api-contract';
 import { AppText } from '@ui/shared/components/AppText';
-import { Avatar } from '@ui/shared/components/Avatar';
 import { BallReaction } from '@ui/shared/components/BallReaction';
+import { ProfileAvatarButton } from '@ui/shared/components/ProfileAvatarButton';
 import { Column, Row } from '@ui/shared/components/Stack';
-import { Touchable } from '@ui/shared/components/Touchable';
 import { useAccount } from '@ui/shared/context/AccountContext';
 import { useFormatters } from '@ui/shared/hooks/useFormatters';
 import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
 import { useNow } from '@ui/shared/hooks/useNow';
 import { avatarSizes, spacing } from '@ui/shared/theme';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useToggleReaction } from '../hooks/useToggleReaction';
@@ -32,20 +29,6 @@ function DaySeparator({ date }: { date: CalendarDate }): ReactNode {
     >
       {formatRelativeDay(date, today) ?? formatDate(date)}
     </AppText>
-  );
-}
-
-function AuthorAvatar({ author }: { author: Author }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Touchable
-      aria-label={t('chat.viewProfileOf', { name: author.displayName })}
-      hitSlop={spacing.sm}
-      onPress={() => navigation.navigate('PlayerProfile', { userId: author.userId })}
-    >
-      <Avatar player={author} size="small" />
-    </Touchable>
   );
 }
 
@@ -73,7 +56,7 @@ export function MessageItem({
       <Row style={[styles.message, isFirstInGroup && styles.firstInGroup]}>
         {showsAuthor && (
           <View style={styles.avatarColumn}>
-            {isFirstInGroup && <AuthorAvatar author={message.author} />}
+            {isFirstInGroup && <ProfileAvatarButton player={message.author} size="small" />}
           </View>
         )}
         <Column gap="xs" isFlexible>

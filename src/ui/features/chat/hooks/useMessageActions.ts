@@ -1,13 +1,11 @@
 import { deleteMessage } from '@data/endpoints/conversations';
 import { queryKeys } from '@data/query/queryKeys';
 import type { Conversation, Message } from '@sidefoot/api-contract';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { SheetAction } from '@ui/shared/components/ActionSheet';
 import { useConfirm } from '@ui/shared/components/ConfirmProvider';
-import { useServices } from '@ui/shared/context/ServicesContext';
+import { useApiMutation } from '@ui/shared/hooks/useApiMutation';
 import { useCurrentUser } from '@ui/shared/hooks/useCurrentUser';
 import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
-import { useShowError } from '@ui/shared/hooks/useShowError';
 import { useTranslation } from 'react-i18next';
 
 import { useToggleReaction } from './useToggleReaction';
@@ -18,19 +16,11 @@ export function useMessageActions(
   onReply: (message: Message) => void,
 ): (message: Message) => SheetAction[] {
   const { t } = useTranslation();
-  const { api } = useServices();
-  const queryClient = useQueryClient();
   const userId = useCurrentUser().id;
   const isOnline = useIsOnline();
   const askConfirmation = useConfirm();
-  const showError = useShowError();
   const toggleReaction = useToggleReaction();
-  const deleteMutation = useMutation({
-    mutationFn: (messageId: string) => deleteMessage(api, messageId),
-    onSuccess: () =>
-      queryClient.invalidateQueries({ queryKey: queryKeys.messages(conversation.id) }),
-    onError: showError,
-  });
+  const deleteMutation = useApiMutation(queryKeys.messages(conversation.id), deleteMessage);
 
   function confirmDeletion(message: Message): void {
     askConfirmation({

@@ -1,8 +1,8 @@
-import { fetchConversation, fetchMessages } from '@data/endpoints/conversations';
+import { fetchMessages } from '@data/endpoints/conversations';
 import { queryKeys } from '@data/query/queryKeys';
-import { useQuery } from '@tanstack/react-query';
 import { QueryContent } from '@ui/shared/components/QueryContent';
 import { useServices } from '@ui/shared/context/ServicesContext';
+import { useConversationQuery } from '@ui/shared/hooks/useConversationQuery';
 import { usePagedQuery } from '@ui/shared/hooks/usePagedQuery';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
 import type { ReactNode } from 'react';
@@ -14,10 +14,7 @@ import { useMarkAsRead } from '../hooks/useMarkAsRead';
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {
   const { conversationId } = route.params;
   const { api } = useServices();
-  const conversationQuery = useQuery({
-    queryKey: queryKeys.conversation(conversationId),
-    queryFn: () => fetchConversation(api, conversationId),
-  });
+  const conversationQuery = useConversationQuery(conversationId);
   const messagesQuery = usePagedQuery({
     queryKey: queryKeys.messages(conversationId),
     fetchPage: cursor => fetchMessages(api, conversationId, cursor),

@@ -28,6 +28,8 @@ const APPEARANCES: Partial<Record<NotificationType, Appearance>> = {
   match_cancelled: { icon: 'cancel', tone: 'danger' },
   match_handed_over: { icon: 'whistle', tone: 'success' },
   match_reminder: { icon: 'alarm', tone: 'success' },
+  post_commented: { icon: 'comment-outline', tone: 'success' },
+  comment_replied: { icon: 'reply', tone: 'success' },
 };
 /** For a type that a newer server sends. */
 const DEFAULT_APPEARANCE: Appearance = { icon: 'bell-outline', tone: 'neutral' };

@@ -1,0 +1,63 @@
+import { createComment } from '@data/endpoints/posts';
+import { queryKeys } from '@data/query/queryKeys';
+import type { Comment } from '@sidefoot/api-contract';
+import { COMMENT_BODY_LENGTH } from '@sidefoot/api-contract/constants';
+import { Composer } from '@ui/shared/composer/Composer';
+import { useDraftText } from '@ui/shared/composer/useDraftText';
+import { useApiMutation } from '@ui/shared/hooks/useApiMutation';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
+
+interface CommentComposerProps {
+  postId: string;
+  replyTarget: Comment | undefined;
+  onReplyEnd: () => void;
+}
+
+export function CommentComposer({
+  postId,
+  replyTarget,
+  onReplyEnd,
+}: CommentComposerProps): ReactNode {
+  const { t } = useTranslation();
+  const [text, setText] = useDraftText(postId);
+  const [idempotencyKey, setIdempotencyKey] = useState(() => generateUuid());
+
+  /** A key belongs to one text, so that only an unchanged retry counts as a repeat. */
+  function changeText(nextText: string): void {
+    setText(nextText);
+    setIdempotencyKey(generateUuid());
+  }
+
+  const commentMutation = useApiMutation(queryKeys.allGroups, async api => {
+    await createComment(
+      api,
+      postId,
+      { body: text, parentCommentId: replyTarget?.id },
+      idempotencyKey,
+    );
+    changeText('');
+    onReplyEnd();
+  });
+
+  return (
+    <Composer
+      placeholder={t('groups.comment.placeholder')}
+      text={text}
+      maxLength={COMMENT_BODY_LENGTH.max}
+      canSend={text.trim() !== ''}
+      isSending={commentMutation.isPending}
+      reply={
+        replyTarget && {
+          id: replyTarget.id,
+          title: replyTarget.author.displayName,
+          text: replyTarget.body,
+          onCancel: onReplyEnd,
+        }
+      }
+      onChangeText={changeText}
+      onSend={commentMutation.mutate}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  fillField,
+  openScreen,
+  openTab,
+  pressButton,
+  pressDialogButton,
+  renderApp,
+  server,
+  setUpAppTests,
+  waitForSocket,
+} from '../../../../test/app';
+
+setUpAppTests();
+
+it('finds a group by name and joins it', async () => {
+  await server.createTestGroup({ name: 'Fútbol Dominical' });
+  await renderApp({ user: await server.createTestUser() });
+  await openTab('Inbox');
+  await pressButton('Find or create a group');
+  await fillField('Search all groups by name', 'futbol');
+  await pressButton('Fútbol Dominical');
+
+  await pressButton('Join group');
+
+  expect(await screen.findByText('Post to the group')).toBeOnTheScreen();
+});
+
+it('creates a group with the user as its owner', async () => {
+  const user = await server.createTestUser();
+  await renderApp({ user });
+  openScreen('CreateGroup', { city: user.city });
+  await fillField('Group name', 'Early Birds');
+
+  await pressButton('Create group');
+
+  expect(await screen.findByText('Owner')).toBeOnTheScreen();
+});
+
+it('shows a new post in the feed', async () => {
+  const { groupId, member } = await server.createTestGroup();
+  await renderApp({ user: member });
+  openScreen('Group', { groupId });
+  await pressButton('Post to the group');
+  await fillField('What’s on your mind?', 'Game on Wednesday?');
+
+  await pressButton('Post');
+
+  expect(await screen.findByText('Game on Wednesday?')).toBeOnTheScreen();
+});
+
+it('sends a comment as a reply after Reply is pressed', async () => {
+  const { groupId, owner, member } = await server.createTestGroup();
+  const post = await server.createTestPost(owner.id, groupId);
+  const comment = await server.createTestComment(owner.id, post.id);
+  await renderApp({ user: member });
+  openScreen('Post', { postId: post.id });
+  await pressButton('Reply to Founder');
+  await fillField('Write a comment', 'Count me in');
+
+  await pressButton('Send');
+
+  await screen.findByText('2 comments');
+  const { body: page } = await server.sendRequest(`GET /posts/${post.id}/comments`, {
+    user: owner,
+  });
+  expect(page.items[1]).toMatchObject({ body: 'Count me in', parentCommentId: comment.id });
+});
+
+it('shows the post of another member while the feed is open', async () => {
+  const { groupId, owner, member } = await server.createTestGroup();
+  const { services } = await renderApp({ user: member });
+  openScreen('Group', { groupId });
+  await screen.findByText('No posts yet');
+  await waitForSocket(services);
+
+  await server.createTestPost(owner.id, groupId, { body: 'Just in' });
+
+  expect(await screen.findByText('Just in')).toBeOnTheScreen();
+});
+
+it('lets the owner remove the post of a member', async () => {
+  const { groupId, owner, member } = await server.createTestGroup();
+  await server.createTestPost(member.id, groupId);
+  await renderApp({ user: owner });
+  openScreen('Group', { groupId });
+  await pressButton('Post options');
+  await pressDialogButton('Delete post');
+  await screen.findByText('Delete this post?');
+
+  await pressDialogButton('Delete post');
+
+  expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
+});

@@ -1,0 +1,75 @@
+import { createPost } from '@data/endpoints/posts';
+import { queryKeys } from '@data/query/queryKeys';
+import { POST_BODY_LENGTH } from '@sidefoot/api-contract/constants';
+import { useQueryClient } from '@tanstack/react-query';
+import { CardGroup } from '@ui/shared/components/Card';
+import { ListRow } from '@ui/shared/components/ListRow';
+import { useShowToast } from '@ui/shared/components/ToastProvider';
+import { useServices } from '@ui/shared/context/ServicesContext';
+import { FormScreen } from '@ui/shared/forms/FormScreen';
+import { createLengthRule } from '@ui/shared/forms/lengthRule';
+import { TextField } from '@ui/shared/forms/TextField';
+import { useDiscardGuard } from '@ui/shared/forms/useDiscardGuard';
+import { useFormSubmit } from '@ui/shared/forms/useFormSubmit';
+import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
+import { UploadList } from '@ui/shared/media/UploadList';
+import { useFilePicker } from '@ui/shared/media/useFilePicker';
+import { useUploads } from '@ui/shared/media/useUploads';
+import type { ScreenProps } from '@ui/shared/navigation/routes';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
+
+export function NewPostScreen({ navigation, route }: ScreenProps<'NewPost'>): ReactNode {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const showToast = useShowToast();
+  const [idempotencyKey] = useState(() => generateUuid());
+  const uploads = useUploads();
+  const sourceActions = Object.values(useFilePicker(uploads.remainingCount, uploads.addFile));
+  const form = useForm({ defaultValues: { body: '' } });
+  const allowLeaving = useDiscardGuard(form.formState.isDirty || uploads.items.length > 0);
+
+  const submitForm = useFormSubmit(form, async ({ body }) => {
+    if (!uploads.isComplete) {
+      showToast(t('groups.newPost.uploading'));
+      return;
+    }
+    const attachmentIds = uploads.attachments.map(attachment => attachment.id);
+    await createPost(api, route.params.groupId, { body, attachmentIds }, idempotencyKey);
+    void queryClient.invalidateQueries({ queryKey: queryKeys.allGroups });
+    allowLeaving();
+    navigation.goBack();
+  });
+
+  return (
+    <FormScreen
+      submitLabel={t('groups.newPost.submit')}
+      isSubmitting={form.formState.isSubmitting}
+      onSubmit={submitForm}
+    >
+      <TextField
+        control={form.control}
+        name="body"
+        rules={createLengthRule(POST_BODY_LENGTH)}
+        label={t('groups.newPost.label')}
+        placeholder={t('groups.newPost.placeholder')}
+        multiline
+        autoFocus
+      />
+      <UploadList uploads={uploads} />
+      <CardGroup>
+        {sourceActions.map(action => (
+          <ListRow
+            key={action.title}
+            {...action}
+            isDisabled={action.isDisabled || !isOnline || uploads.remainingCount === 0}
+          />
+        ))}
+      </CardGroup>
+    </FormScreen>
+  );
+}
