@@ -22,6 +22,8 @@ export function listQuerySplits(query: string): QuerySplit[] {
 /** Returns each text that is one deletion, transposition, replacement or insertion away. */
 export function listOneEditVariants(text: string): string[] {
   const characters = [...text];
+  // A Latin letter cannot correct a name in another script.
+  const letters = /[a-z]/.test(text) ? LATIN_LETTERS : ' ';
   const variants = new Set<string>();
   for (let index = 0; index <= characters.length; index++) {
     const head = characters.slice(0, index).join('');
@@ -29,7 +31,7 @@ export function listOneEditVariants(text: string): string[] {
     const tail = rest.join('');
     variants.add(head + next + tail);
     variants.add(head + next + current + tail);
-    for (const letter of LATIN_LETTERS) {
+    for (const letter of letters) {
       variants.add(head + letter + next + tail);
       variants.add(head + letter + current + next + tail);
     }

@@ -70,7 +70,7 @@ const findWithTwoTypos: CandidateLookup = async (context, _query, names) => {
 
 /** Cheapest first. The search ends after a stage when a city has reached its sufficientScore. */
 const SEARCH_STAGES = [
-  { findCandidates: findAsTyped, sufficientScore: 5 },
+  { findCandidates: findAsTyped, sufficientScore: 4.5 },
   { findCandidates: findWithOneTypo, sufficientScore: 4 },
   { findCandidates: findUnfinishedWithOneTypo, sufficientScore: 1 },
   { findCandidates: findWithTwoTypos, sufficientScore: -Infinity },
