@@ -20,6 +20,8 @@ function listOutdatedKeys({ type, payload }: ServerFrame): QueryKey[] {
       return [queryKeys.allConversations, queryKeys.messages(payload.conversationId)];
     case 'reaction.changed':
       return [queryKeys.messages(payload.conversationId)];
+    case 'notification.new':
+      return [queryKeys.allNotifications];
     default:
       return [];
   }

@@ -40,12 +40,15 @@ async function renderRegisteredApp() {
   return app;
 }
 
-it('shows the badge although the push permission is denied', async () => {
+it('updates the badge live although the push permission is denied', async () => {
   await renderApp({ user });
+  // The first one can arrive through the refetch that follows the socket's connection.
+  await server.notifyTestUser(user.id);
+  await screen.findByLabelText('Notifications, 1 unread');
 
   await server.notifyTestUser(user.id);
 
-  expect(await screen.findByLabelText('Notifications, 1 unread')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Notifications, 2 unread')).toBeOnTheScreen();
 });
 
 it('marks the notifications as read when the list opens', async () => {

@@ -17,6 +17,7 @@ interface LinkedRoute {
 const UUID_PATTERN = '([0-9a-f-]{36})';
 
 const PATHS_BY_SCREEN: PathConfigMap<RootStackParamList> = {
+  Conversation: `conversations/:conversationId${UUID_PATTERN}`,
   MatchDetail: `matches/:matchId${UUID_PATTERN}`,
   Notifications: 'notifications',
 };
