@@ -1,7 +1,10 @@
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { Logger, parseCronItems, run, type Runner, type TaskList } from 'graphile-worker';
 
 import type { ServiceContext } from './context';
-import type { JobHandlers, JobName } from './database/jobQueue';
+import { unlockAbandonedJobs, type JobHandlers, type JobName } from './database/jobQueue';
 import { deleteExpiredIdempotencyKeys } from './http/idempotency';
 import { deleteExpiredCredentials } from './modules/auth/jobs';
 import { pushUnreadMessages } from './modules/conversations/jobs';
@@ -15,6 +18,7 @@ import {
 } from './modules/notifications/jobs';
 
 const WORKER_CONCURRENCY = 4;
+const RESTART_DELAY_MS = 1000;
 
 export const JOB_HANDLERS: JobHandlers = {
   deleteExpiredCredentials,
@@ -28,6 +32,7 @@ export const JOB_HANDLERS: JobHandlers = {
   removeAttachmentFiles,
   retryPush,
   sendMatchReminder,
+  unlockAbandonedJobs,
 };
 
 const HOURLY_JOBS: JobName[] = [
@@ -47,16 +52,47 @@ function createTaskList(context: ServiceContext): TaskList {
   );
 }
 
-export function startWorker(context: ServiceContext): Promise<Runner> {
+function startRunner(context: ServiceContext): Promise<Runner> {
   return run({
     connectionString: context.config.DATABASE_URL,
     concurrency: WORKER_CONCURRENCY,
     maxPoolSize: WORKER_CONCURRENCY,
     noHandleSignals: true,
     taskList: createTaskList(context),
-    parsedCronItems: parseCronItems(HOURLY_JOBS.map(task => ({ task, match: '0 * * * *' }))),
+    parsedCronItems: parseCronItems([
+      ...HOURLY_JOBS.map(task => ({ task, match: '0 * * * *' })),
+      { task: 'unlockAbandonedJobs' satisfies JobName, match: '* * * * *' },
+    ]),
     logger: new Logger(() => (level: string, message) => {
       context.logger[level === 'error' ? 'error' : 'debug'](message);
     }),
   });
+}
+
+/** Runs jobs until `stop` is called. A runner stops itself after some database failures, and is then replaced. */
+export function startWorker(context: ServiceContext): { stop: () => Promise<void> } {
+  const controller = new AbortController();
+  const stopRequest = once(controller.signal, 'abort');
+
+  async function runUntilStopped(): Promise<void> {
+    while (!controller.signal.aborted) {
+      try {
+        const runner = await startRunner(context);
+        await Promise.race([runner.promise, stopRequest]);
+        // This rejects when the runner has stopped by itself.
+        await runner.stop();
+      } catch (err) {
+        context.logger.error({ err }, 'The job runner stopped');
+        await sleep(RESTART_DELAY_MS);
+      }
+    }
+  }
+
+  const completion = runUntilStopped();
+  return {
+    stop() {
+      controller.abort();
+      return completion;
+    },
+  };
 }

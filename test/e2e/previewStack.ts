@@ -31,7 +31,7 @@ export async function startPreviewStack() {
     RATE_LIMIT_PER_MINUTE: '100000',
   });
   await seedDemoData(context);
-  const worker = await startWorker(context);
+  const worker = startWorker(context);
   const server = await buildDevServer(context);
   process.env.API_URL = await server.listen({ host: '127.0.0.1', port: 0 });
 

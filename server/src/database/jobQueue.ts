@@ -1,7 +1,11 @@
 import type { NotificationCategory, PushMessage } from '@sidefoot/api-contract';
+import { subMinutes } from 'date-fns/subMinutes';
 import { sql } from 'kysely';
 
 import type { ServiceContext } from '../context';
+
+/** No job runs this long. */
+const ABANDONED_JOB_TIMEOUT_MINUTES = 5;
 
 /** Every job's name and payload. A job can run more than once, so its handler is idempotent. */
 export interface JobPayloads {
@@ -23,6 +27,7 @@ export interface JobPayloads {
     attemptNumber: number;
   };
   sendMatchReminder: { matchId: string; startUtc: string };
+  unlockAbandonedJobs: object;
 }
 
 export type JobName = keyof JobPayloads;
@@ -59,4 +64,13 @@ export async function enqueueJobs<Name extends JobName>(
   await sql`
     select 1 from json_array_elements(${JSON.stringify(payloads)}::json) as payload,
       graphile_worker.add_job(${name}, payload, run_at => ${clock.now()})`.execute(database);
+}
+
+/** graphile-worker would keep the jobs of a killed process locked for 4 hours. */
+export async function unlockAbandonedJobs({ database, clock }: ServiceContext): Promise<void> {
+  const lockedBefore = subMinutes(clock.now(), ABANDONED_JOB_TIMEOUT_MINUTES);
+  await sql`
+    select graphile_worker.force_unlock_workers(
+      array(select distinct locked_by from graphile_worker.jobs where locked_at < ${lockedBefore})
+    )`.execute(database);
 }
