@@ -52,6 +52,7 @@ async function captureScene({ name, openScreen }, width: string) {
     console.error(`Scene ${name} failed at width ${width}:`, error);
     process.exitCode = 1;
   }
+  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
   for (const colorScheme of options.scheme) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(ANIMATION_TIMEOUT_MS);

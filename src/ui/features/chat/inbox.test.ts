@@ -49,3 +49,24 @@ it('clears the badge when the only unread message is deleted', async () => {
 
   expect(await screen.findByLabelText('Inbox')).toBeOnTheScreen();
 });
+
+it('opens the match chat from Match detail', async () => {
+  const { conversationId, match, sender, recipient } = await server.createTestMatchChat();
+  await server.sendTestMessage(sender.id, conversationId, { body: 'Field 2 tonight' });
+  await renderApp({ user: recipient });
+  openScreen('MatchDetail', { matchId: match.id });
+
+  await pressButton('Open chat');
+
+  expect(await screen.findByText('Field 2 tonight')).toBeOnTheScreen();
+});
+
+it('starts a direct conversation from the profile of a player', async () => {
+  const [user, player] = await server.createTestUsers(2);
+  await renderApp({ user });
+  openScreen('PlayerProfile', { userId: player.id });
+
+  await pressButton('Message');
+
+  expect(await screen.findByLabelText('Write a message')).toBeOnTheScreen();
+});

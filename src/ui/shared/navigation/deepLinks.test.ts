@@ -18,3 +18,13 @@ it('ignores a URL of another host', () => {
 it.each(['/unknown', '/matches/..%2Fme', '/matches/%'])('has no action for %s', path => {
   expect(createDeepLinkAction(path)).toBeUndefined();
 });
+
+it.each([
+  ['conversations', 'Conversation'],
+  ['matches', 'MatchDetail'],
+  ['posts', 'Post'],
+])('opens /%s/<id> in the %s screen', (resource, name) => {
+  expect(createDeepLinkAction(PATH.replace('matches', resource))).toMatchObject({
+    payload: { name },
+  });
+});

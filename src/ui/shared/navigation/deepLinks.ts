@@ -20,6 +20,7 @@ const PATHS_BY_SCREEN: PathConfigMap<RootStackParamList> = {
   Conversation: `conversations/:conversationId${UUID_PATTERN}`,
   MatchDetail: `matches/:matchId${UUID_PATTERN}`,
   Notifications: 'notifications',
+  Post: `posts/:postId${UUID_PATTERN}`,
 };
 
 export function getWebLink(path: string, apiUrl: string): string {

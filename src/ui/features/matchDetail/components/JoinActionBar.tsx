@@ -1,13 +1,16 @@
 import type { ApiClient } from '@data/api/ApiClient';
 import { hasErrorCode } from '@data/api/errors';
 import { joinMatch } from '@data/endpoints/matches';
+import { queryKeys } from '@data/query/queryKeys';
 import { getAllowance } from '@domain/membership';
 import { useNavigation } from '@react-navigation/native';
 import type { Match, Membership } from '@sidefoot/api-contract';
 import { ActionBar } from '@ui/shared/components/ActionBar';
 import { Button } from '@ui/shared/components/Button';
 import { useConfirm } from '@ui/shared/components/ConfirmProvider';
+import { useApiMutation } from '@ui/shared/hooks/useApiMutation';
 import { useFormatters } from '@ui/shared/hooks/useFormatters';
+import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
 import { describeAllowance } from '@ui/shared/membership/describeAllowance';
 import { useMembershipQuery } from '@ui/shared/membership/useMembershipQuery';
 import type { TFunction } from 'i18next';
@@ -15,7 +18,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { JoinState } from '../actionState';
-import { useMatchMutation } from '../hooks/useMatchMutation';
 
 function describeJoin(state: JoinState, membership: Membership | undefined, t: TFunction): string {
   const stateHint = t(`matchDetail.hints.${state}`);
@@ -30,6 +32,7 @@ export function JoinActionBar({ match, state }: { match: Match; state: JoinState
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const askConfirmation = useConfirm();
   const { data: membership, isLoading: isMembershipLoading } = useMembershipQuery();
 
@@ -44,7 +47,7 @@ export function JoinActionBar({ match, state }: { match: Match; state: JoinState
       navigation.navigate('Membership', { upsell: { action: 'join', matchTitle: match.title } });
     }
   }
-  const joinMutation = useMatchMutation(joinOrOpenUpsell);
+  const joinMutation = useApiMutation(queryKeys.allMatches, joinOrOpenUpsell);
 
   function startJoin(): void {
     if (membership && getAllowance(membership, 'join').remainingCount === 1) {
@@ -61,7 +64,7 @@ export function JoinActionBar({ match, state }: { match: Match; state: JoinState
   }
 
   return (
-    <ActionBar hint={describeJoin(state, membership, t)}>
+    <ActionBar hint={isOnline ? describeJoin(state, membership, t) : t('matchDetail.offlineHint')}>
       <Button
         label={t(`matchDetail.actions.${state}`)}
         isLoading={joinMutation.isPending || isMembershipLoading}

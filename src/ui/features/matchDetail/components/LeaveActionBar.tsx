@@ -1,15 +1,18 @@
 import { leaveMatch } from '@data/endpoints/matches';
+import { queryKeys } from '@data/query/queryKeys';
 import type { Match } from '@sidefoot/api-contract';
 import { ActionBar } from '@ui/shared/components/ActionBar';
 import { Button } from '@ui/shared/components/Button';
+import { ButtonRow } from '@ui/shared/components/ButtonRow';
 import { useConfirm } from '@ui/shared/components/ConfirmProvider';
 import { Notice } from '@ui/shared/components/Notice';
+import { useApiMutation } from '@ui/shared/hooks/useApiMutation';
 import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LeaveState } from '../actionState';
-import { useMatchMutation } from '../hooks/useMatchMutation';
+import { OpenChatButton } from './OpenChatButton';
 
 const NOTICE_STYLES = {
   confirmed: { tone: 'success', icon: 'check' },
@@ -21,7 +24,7 @@ export function LeaveActionBar({ match, state }: { match: Match; state: LeaveSta
   const { t } = useTranslation();
   const askConfirmation = useConfirm();
   const isOnline = useIsOnline();
-  const leaveMutation = useMatchMutation(api => leaveMatch(api, match.id));
+  const leaveMutation = useApiMutation(queryKeys.allMatches, api => leaveMatch(api, match.id));
 
   function confirmLeaving(): void {
     askConfirmation({
@@ -40,13 +43,16 @@ export function LeaveActionBar({ match, state }: { match: Match; state: LeaveSta
         {...NOTICE_STYLES[state]}
         message={t(`matchDetail.hints.${state}`, { position: match.viewerWaitlistPosition ?? '' })}
       />
-      <Button
-        variant="secondary"
-        label={t(`matchDetail.actions.${state}`)}
-        isLoading={leaveMutation.isPending}
-        requiresNetwork
-        onPress={confirmLeaving}
-      />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t(`matchDetail.actions.${state}`)}
+          isLoading={leaveMutation.isPending}
+          requiresNetwork
+          onPress={confirmLeaving}
+        />
+        {state === 'confirmed' && <OpenChatButton match={match} />}
+      </ButtonRow>
     </ActionBar>
   );
 }

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { ActionState } from '../actionState';
 import { JoinActionBar } from './JoinActionBar';
 import { LeaveActionBar } from './LeaveActionBar';
+import { OpenChatButton } from './OpenChatButton';
 import { OrganizerActionBar } from './OrganizerActionBar';
 
 const NOTICE_STYLES = {
@@ -33,6 +34,7 @@ export function MatchActionBar({ match, state }: { match: Match; state: ActionSt
       return (
         <ActionBar>
           <Notice {...NOTICE_STYLES[state]} message={t(`matchDetail.hints.${state}`)} />
+          {match.viewerState === 'confirmed' && <OpenChatButton match={match} />}
         </ActionBar>
       );
   }

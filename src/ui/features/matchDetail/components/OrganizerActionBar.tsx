@@ -1,11 +1,13 @@
 import type { Match } from '@sidefoot/api-contract';
 import { ActionBar } from '@ui/shared/components/ActionBar';
 import { Button } from '@ui/shared/components/Button';
+import { ButtonRow } from '@ui/shared/components/ButtonRow';
 import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMatchSharing } from '../hooks/useMatchSharing';
+import { OpenChatButton } from './OpenChatButton';
 
 export function OrganizerActionBar({ match }: { match: Match }): ReactNode {
   const { t } = useTranslation();
@@ -15,7 +17,10 @@ export function OrganizerActionBar({ match }: { match: Match }): ReactNode {
     : t('matchDetail.offlineHint');
   return (
     <ActionBar hint={hint}>
-      <Button icon="share-variant-outline" label={t('matchDetail.invite')} onPress={shareMatch} />
+      <ButtonRow>
+        <Button variant="secondary" label={t('matchDetail.invite')} onPress={shareMatch} />
+        <OpenChatButton match={match} />
+      </ButtonRow>
     </ActionBar>
   );
 }

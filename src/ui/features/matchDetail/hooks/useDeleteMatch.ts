@@ -1,12 +1,12 @@
 import { hasErrorCode } from '@data/api/errors';
 import { deleteMatch } from '@data/endpoints/matches';
+import { queryKeys } from '@data/query/queryKeys';
 import { useNavigation } from '@react-navigation/native';
 import type { MatchDetail } from '@sidefoot/api-contract';
 import { useConfirm } from '@ui/shared/components/ConfirmProvider';
 import { useShowToast } from '@ui/shared/components/ToastProvider';
+import { useApiMutation } from '@ui/shared/hooks/useApiMutation';
 import { useTranslation } from 'react-i18next';
-
-import { useMatchMutation } from './useMatchMutation';
 
 export function useDeleteMatch(match: MatchDetail): {
   confirmDeletion: () => void;
@@ -20,7 +20,7 @@ export function useDeleteMatch(match: MatchDetail): {
     entry => entry.state !== 'removed' && entry.userId !== match.organizerId,
   ).length;
 
-  const mutation = useMatchMutation(async api => {
+  const mutation = useApiMutation(queryKeys.allMatches, async api => {
     try {
       await deleteMatch(api, match.id);
     } catch (error) {

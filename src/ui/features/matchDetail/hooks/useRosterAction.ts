@@ -1,9 +1,9 @@
 import { sendRosterAction, type RosterAction } from '@data/endpoints/matches';
+import { queryKeys } from '@data/query/queryKeys';
 import type { MatchDetail, RosterEntry } from '@sidefoot/api-contract';
 import { useConfirm } from '@ui/shared/components/ConfirmProvider';
+import { useApiMutation } from '@ui/shared/hooks/useApiMutation';
 import { useTranslation } from 'react-i18next';
-
-import { useMatchMutation } from './useMatchMutation';
 
 interface RosterActionControl {
   /** A removal and a handover ask first. */
@@ -14,8 +14,10 @@ interface RosterActionControl {
 export function useRosterAction(match: MatchDetail): RosterActionControl {
   const { t } = useTranslation();
   const askConfirmation = useConfirm();
-  const mutation = useMatchMutation((api, input: { action: RosterAction; userId: string }) =>
-    sendRosterAction(api, match.id, input.userId, input.action),
+  const mutation = useApiMutation(
+    queryKeys.allMatches,
+    (api, input: { action: RosterAction; userId: string }) =>
+      sendRosterAction(api, match.id, input.userId, input.action),
   );
 
   function describeRemoval(player: RosterEntry): string {

@@ -12,6 +12,7 @@ import type { ScreenProps } from '@ui/shared/navigation/routes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MessageActionBar } from '../components/MessageActionBar';
 import { PlayerCardSkeleton } from '../components/PlayerCardSkeleton';
 
 export function PlayerProfileScreen({ route }: ScreenProps<'PlayerProfile'>): ReactNode {
@@ -27,14 +28,17 @@ export function PlayerProfileScreen({ route }: ScreenProps<'PlayerProfile'>): Re
   return (
     <QueryContent query={query} skeleton={<PlayerCardSkeleton />}>
       {player => (
-        <ScreenScrollView>
-          <OfflineBanner savedAtMs={query.dataUpdatedAt} />
-          <PlayerCard player={player} />
-          {isViewer && <Notice message={t('players.ownProfile')} />}
-          {player.isBlocked && (
-            <Notice tone="danger" icon="cancel" message={t('players.blocked')} />
-          )}
-        </ScreenScrollView>
+        <>
+          <ScreenScrollView>
+            <OfflineBanner savedAtMs={query.dataUpdatedAt} />
+            <PlayerCard player={player} />
+            {isViewer && <Notice message={t('players.ownProfile')} />}
+            {player.isBlocked && (
+              <Notice tone="danger" icon="cancel" message={t('players.blocked')} />
+            )}
+          </ScreenScrollView>
+          {!isViewer && !player.isBlocked && <MessageActionBar userId={userId} />}
+        </>
       )}
     </QueryContent>
   );
