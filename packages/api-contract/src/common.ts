@@ -6,6 +6,7 @@ import {
   MAX_SEARCH_QUERY_LENGTH,
   POSITIONS,
   SKILL_LEVELS,
+  WEEKDAYS,
   type Range,
 } from './constants';
 
@@ -50,6 +51,7 @@ export const idParamsSchema = z.object({ id: idSchema });
 export const cityIdSchema = z.string('Choose a city.').regex(/^\d{1,10}$/, 'Choose a city.');
 export const positionSchema = z.enum(POSITIONS, 'Choose a position.');
 export const skillLevelSchema = z.literal(SKILL_LEVELS, 'Choose a level.');
+export const weekdaySchema = z.literal(WEEKDAYS, 'Choose a day of the week.');
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 

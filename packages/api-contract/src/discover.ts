@@ -1,8 +1,19 @@
 import { z } from 'zod';
 
-import { calendarDateSchema, cityIdSchema, pageQuerySchema, skillLevelSchema } from './common';
+import {
+  calendarDateSchema,
+  cityIdSchema,
+  pageQuerySchema,
+  skillLevelSchema,
+  weekdaySchema,
+} from './common';
 import { DEFAULT_RADIUS_KM, RADIUS_KM } from './constants';
 import { matchSchema } from './matches';
+
+const numberListSchema = z
+  .string()
+  .max(20)
+  .transform(list => list.split(',').map(Number));
 
 export const matchSearchSchema = z.object({
   cityId: cityIdSchema,
@@ -10,12 +21,9 @@ export const matchSearchSchema = z.object({
   /** Inclusive calendar days at the venue. */
   dateFrom: calendarDateSchema.optional(),
   dateTo: calendarDateSchema.optional(),
-  levels: z
-    .string()
-    .max(20)
-    .transform(levels => levels.split(',').map(Number))
-    .pipe(z.array(skillLevelSchema))
-    .optional(),
+  levels: numberListSchema.pipe(z.array(skillLevelSchema)).optional(),
+  /** Weekdays at the venue. */
+  weekdays: numberListSchema.pipe(z.array(weekdaySchema)).optional(),
   hasSpots: z.stringbool().default(false),
 });
 export type MatchSearch = z.infer<typeof matchSearchSchema>;

@@ -4,6 +4,10 @@ export type Position = (typeof POSITIONS)[number];
 export const SKILL_LEVELS = [1, 2, 3, 4, 5] as const;
 export type SkillLevel = (typeof SKILL_LEVELS)[number];
 
+/** ISO 8601 weekdays: 1 is Monday. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
+export type Weekday = (typeof WEEKDAYS)[number];
+
 export const PLANS = ['free', 'paid'] as const;
 export type Plan = (typeof PLANS)[number];
 

@@ -1,7 +1,7 @@
 // Conditions on the table `matches` that a city's match count and Discover share.
 import { sql, type Expression, type RawBuilder } from 'kysely';
 
-type Circle = Record<
+export type Circle = Record<
   'lat' | 'lon' | 'latSpan' | 'lonSpan' | 'radiusKm',
   number | Expression<number>
 >;

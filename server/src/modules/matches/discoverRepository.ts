@@ -7,13 +7,13 @@ import {
 import type { Coordinates } from '@sidefoot/api-contract/distance';
 import { addHours } from 'date-fns/addHours';
 import { max } from 'date-fns/max';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 
 import type { DatabaseContext } from '../../context';
 import type { PageRequest, TimeCursor } from '../../http/paging';
 import { hasNoBlockBetween } from '../blocks/blockRule';
 import { getDegreeSpans, listGridCells } from '../cities/geography';
-import { isListedMatch, isMatchInCircle } from '../cities/matchConditions';
+import { isListedMatch, isMatchInCircle, type Circle } from '../cities/matchConditions';
 import { selectMatchViews, type MatchViewRow } from './matchViewRepository';
 
 /** Exceeds the UTC offset of every time zone. */
@@ -27,22 +27,43 @@ export interface SearchCriteria extends Omit<MatchSearch, 'cityId'> {
   startsAfter: Date;
 }
 
-/** The one definition of a search result: true for a row of `matches` that the viewer's search lists. */
+/** Discover passes values, and the alert job passes the columns of saved searches. */
+interface SearchOperands {
+  viewerId: string | Expression<string>;
+  circle: Circle;
+  startsAfter: Date;
+  levels?: number[] | Expression<number[]>;
+  weekdays?: number[] | Expression<number[]>;
+}
+
+/** The matching rule that Discover and alerts share, as a condition on a row of `matches`. */
+export function isMatchInSearch(operands: SearchOperands): RawBuilder<boolean> {
+  const { viewerId, circle, startsAfter, levels, weekdays } = operands;
+  const weekday = sql`extract(isodow from matches.start_local::timestamp)::integer`;
+  const conditions = [
+    isListedMatch(startsAfter),
+    levels && sql`array_position(${levels}::smallint[], matches.skill_level) is not null`,
+    weekdays && sql`array_position(${weekdays}::integer[], ${weekday}) is not null`,
+    isMatchInCircle(circle),
+    hasNoBlockBetween(viewerId, sql`matches.organizer_id`),
+  ];
+  return sql`(${sql.join(conditions.filter(Boolean), sql` and `)})`;
+}
+
+/** True for a row of `matches` that Discover lists. It adds the filters that a saved search lacks. */
 export function isSearchResult(criteria: SearchCriteria): RawBuilder<boolean> {
-  const { viewerId, center, radiusKm, startsAfter, dateFrom, dateTo, levels, hasSpots } = criteria;
+  const { center, radiusKm, startsAfter, dateFrom, dateTo, hasSpots } = criteria;
+  const circle = { ...center, ...getDegreeSpans(center, radiusKm), radiusKm };
   // start_local decides the day. The looser bounds on start_utc narrow the index range.
   const earliestStart = dateFrom
     ? max([startsAfter, addHours(new Date(dateFrom), -UTC_OFFSET_BOUND_HOURS)])
     : startsAfter;
   const conditions = [
-    isListedMatch(earliestStart),
     dateFrom && sql`left(matches.start_local, 10) >= ${dateFrom}`,
     dateTo && sql`left(matches.start_local, 10) <= ${dateTo}`,
     dateTo && sql`matches.start_utc < ${addHours(new Date(dateTo), 24 + UTC_OFFSET_BOUND_HOURS)}`,
-    levels && sql`array_position(${levels}::smallint[], matches.skill_level) is not null`,
     hasSpots && sql`matches.confirmed_count < matches.capacity`,
-    isMatchInCircle({ ...center, ...getDegreeSpans(center, radiusKm), radiusKm }),
-    hasNoBlockBetween(viewerId, sql`matches.organizer_id`),
+    isMatchInSearch({ ...criteria, circle, startsAfter: earliestStart }),
   ];
   return sql`(${sql.join(conditions.filter(Boolean), sql` and `)})`;
 }
