@@ -16,6 +16,7 @@ import {
   emailNotification,
   retryPush,
 } from './modules/notifications/jobs';
+import { sendMatchAlerts } from './modules/savedSearches/jobs';
 
 const WORKER_CONCURRENCY = 4;
 const RESTART_DELAY_MS = 1000;
@@ -31,6 +32,7 @@ export const JOB_HANDLERS: JobHandlers = {
   pushUnreadMessages,
   removeAttachmentFiles,
   retryPush,
+  sendMatchAlerts,
   sendMatchReminder,
   unlockAbandonedJobs,
 };

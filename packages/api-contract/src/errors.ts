@@ -1,6 +1,9 @@
 import {
   FREE_JOINS_PER_MONTH,
+  MAX_FAVORITE_VENUES,
   MAX_IMAGE_MEGAPIXELS,
+  MAX_SAVED_SEARCHES,
+  MAX_TEMPLATES,
   MAX_UPLOAD_MEGABYTES,
   MIN_AGE_YEARS,
 } from './constants';
@@ -98,6 +101,33 @@ export const ERROR_DEFINITIONS = {
     message: 'originalTransactionId belongs to another user',
     userMessage:
       'This subscription belongs to another Sidefoot account. Sign in to that account to use it.',
+  },
+
+  // Plus tools
+  paid_plan_required: {
+    status: 402,
+    message: 'User plan is free',
+    userMessage: 'This is part of Sidefoot Plus.',
+  },
+  saved_search_limit_reached: {
+    status: 409,
+    message: 'Saved search count is at the limit',
+    userMessage: `You can keep up to ${MAX_SAVED_SEARCHES} saved searches. Delete one first.`,
+  },
+  template_limit_reached: {
+    status: 409,
+    message: 'Template count is at the limit',
+    userMessage: `You can keep up to ${MAX_TEMPLATES} templates. Delete one first.`,
+  },
+  favorite_limit_reached: {
+    status: 409,
+    message: 'Favorite venue count is at the limit',
+    userMessage: `You can keep up to ${MAX_FAVORITE_VENUES} favorite venues. Remove one first.`,
+  },
+  match_not_started: {
+    status: 409,
+    message: 'Match startUtc is in the future',
+    userMessage: 'You can take attendance once the match has started.',
   },
 
   // Matches

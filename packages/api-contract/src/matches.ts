@@ -20,6 +20,7 @@ import {
   MATCH_TITLE_LENGTH,
   PARTICIPATION_STATES,
   PLAYER_VISIBILITIES,
+  REPEAT_WEEKS,
 } from './constants';
 import { venueSchema } from './venues';
 
@@ -31,6 +32,8 @@ export const matchSchema = z.object({
   venueId: z.string(),
   venue: venueSchema,
   chatId: z.string(),
+  /** The template that the match was created from, which may since have been deleted. */
+  templateId: z.string().nullable(),
   title: z.string(),
   startUtc: instantSchema,
   /** The venue's wall clock, such as 2027-03-14T19:00. */
@@ -56,7 +59,7 @@ export type Match = z.infer<typeof matchSchema>;
 
 export const matchPageSchema = createPageSchema(matchSchema);
 
-const rosterEntrySchema = z.object({
+export const rosterEntrySchema = z.object({
   /** For an anonymous entry, an opaque id that only this match's roster routes accept. */
   userId: z.string(),
   displayName: z.string(),
@@ -88,7 +91,7 @@ const startLocalSchema = z.iso
   .datetime({ local: true, precision: -1, error: INVALID_START_MESSAGE })
   .regex(/^[12].*\d$/, INVALID_START_MESSAGE);
 
-export const createMatchBodySchema = z.object({
+export const matchFieldsSchema = z.object({
   venueId: idSchema,
   title: createSingleLineSchema(MATCH_TITLE_LENGTH),
   startLocal: startLocalSchema,
@@ -99,9 +102,15 @@ export const createMatchBodySchema = z.object({
   notes: createMultilineSchema(MATCH_NOTES_LENGTH).optional(),
   feeNote: createSingleLineSchema(FEE_NOTE_LENGTH).nullish(),
 });
+
+export const createMatchBodySchema = matchFieldsSchema.extend({
+  /** The number of matches in a weekly series, including the first. */
+  repeatWeeks: createIntegerSchema(REPEAT_WEEKS).optional(),
+  templateId: idSchema.optional(),
+});
 export type CreateMatchBody = z.infer<typeof createMatchBodySchema>;
 
-export const editMatchBodySchema = createMatchBodySchema.partial();
+export const editMatchBodySchema = matchFieldsSchema.partial();
 export type EditMatchBody = z.infer<typeof editMatchBodySchema>;
 
 export const rosterEntryParamsSchema = z.object({ id: idSchema, userId: idSchema });

@@ -26,6 +26,8 @@ export interface JobPayloads {
     message: PushMessage;
     attemptNumber: number;
   };
+  /** The ids of one new match or series, earliest first. */
+  sendMatchAlerts: { matchIds: string[] };
   sendMatchReminder: { matchId: string; startUtc: string };
   unlockAbandonedJobs: object;
 }

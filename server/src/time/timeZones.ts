@@ -2,6 +2,8 @@
 // on phones can be years old.
 import moment from 'moment-timezone';
 
+const LOCAL_TIME_FORMAT = 'YYYY-MM-DDTHH:mm';
+
 export interface ZonedTime {
   instant: Date;
   /** The wall clock in the zone, such as 2027-03-14T19:00. */
@@ -14,13 +16,36 @@ export function resolveLocalTime(localTime: string, timeZone: string): ZonedTime
   const time = moment.tz(localTime, timeZone);
   return {
     instant: time.toDate(),
-    localTime: time.format('YYYY-MM-DDTHH:mm'),
+    localTime: time.format(LOCAL_TIME_FORMAT),
     utcOffsetMinutes: time.utcOffset(),
   };
 }
 
 export function getUtcOffsetMinutes(instant: Date, timeZone: string): number {
   return moment.tz(instant, timeZone).utcOffset();
+}
+
+/** Adds weeks to a wall clock. The result may be a time that its zone skips. */
+export function addLocalWeeks(localTime: string, weekCount: number): string {
+  return moment.utc(localTime).add(weekCount, 'weeks').format(LOCAL_TIME_FORMAT);
+}
+
+/** Returns the first day, as YYYY-MM-DD, on which the ISO weekday and HH:mm localTime are after `now`. */
+export function getNextWeeklyDate(
+  { weekday, localTime }: { weekday: number; localTime: string },
+  timeZone: string,
+  now: Date,
+): string {
+  const date = moment.tz(now, timeZone).hour(12).isoWeekday(weekday);
+  const { instant } = resolveLocalTime(`${date.format('YYYY-MM-DD')}T${localTime}`, timeZone);
+  return date.add(instant > now ? 0 : 1, 'weeks').format('YYYY-MM-DD');
+}
+
+/** Returns monthCount months as YYYY-MM, ending with the zone's current one. */
+export function listRecentMonths(monthCount: number, timeZone: string, now: Date): string[] {
+  return Array.from({ length: monthCount }, (_, index) =>
+    moment.tz(now, timeZone).subtract(index, 'months').format('YYYY-MM'),
+  ).reverse();
 }
 
 // Constructing an Intl.DateTimeFormat takes longer than a whole Discover query.

@@ -26,6 +26,9 @@ export const PARTICIPATION_STATES = [
 ] as const;
 export type ParticipationState = (typeof PARTICIPATION_STATES)[number];
 
+/** A participation's attendance is `unknown` until the organizer sets one of these. */
+export const ATTENDANCE_MARKS = ['present', 'absent', 'no_show'] as const;
+
 /** How a player appears to a viewer: `blocked` by the viewer, or `anonymous` after blocking the viewer. */
 export const PLAYER_VISIBILITIES = ['visible', 'blocked', 'anonymous'] as const;
 export type PlayerVisibility = (typeof PLAYER_VISIBILITIES)[number];
@@ -44,6 +47,7 @@ export const NOTIFICATION_TYPES = [
   'match_cancelled',
   'match_handed_over',
   'match_reminder',
+  'match_alert',
   'post_commented',
   'comment_replied',
 ] as const;

@@ -49,6 +49,15 @@ export const MAX_EXACT_NOTIFICATION_COUNT = 99;
 export const FREE_JOINS_PER_MONTH = 5;
 export const FREE_CREATES_PER_MONTH = 1;
 
+// Plus tools
+export const REPEAT_WEEKS: Range = { min: 1, max: 12 };
+export const MAX_SAVED_SEARCHES = 20;
+export const MAX_TEMPLATES = 50;
+export const MAX_FAVORITE_VENUES = 100;
+/** For each favorite venue. */
+export const MAX_NEXT_MATCHES = 3;
+export const INSIGHTS_MONTH_COUNT = 6;
+
 // Chat and media
 export const MESSAGE_BODY_LENGTH: Range = { min: 0, max: 2000 };
 export const MAX_UNREAD_COUNT = 100;

@@ -17,18 +17,20 @@ function isEntryVisible(entry: RosterRow, viewerId: string, organizerId: string)
   );
 }
 
-function toRosterEntry({ participationId, ...row }: RosterRow): RosterEntry {
-  if (row.visibility !== 'anonymous') {
-    return { ...row, displayName: getPublicName(row.displayName) };
+export function toRosterEntry(row: RosterRow): RosterEntry {
+  const { userId, photoUrl, position, skillLevel, visibility, state } = row;
+  if (visibility !== 'anonymous') {
+    const displayName = getPublicName(row.displayName);
+    return { userId, displayName, photoUrl, position, skillLevel, visibility, state };
   }
   return {
-    userId: participationId,
+    userId: row.participationId,
     displayName: 'Player',
     photoUrl: null,
     position: null,
     skillLevel: null,
-    visibility: row.visibility,
-    state: row.state,
+    visibility,
+    state,
   };
 }
 

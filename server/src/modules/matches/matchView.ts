@@ -22,6 +22,7 @@ export function toMatch(row: MatchViewRow, now: Date): Match {
       timeZone: row.timeZone,
     }),
     chatId: row.id,
+    templateId: row.templateId,
     title: row.title,
     startUtc: row.startUtc.toISOString(),
     startLocal: row.startLocal,

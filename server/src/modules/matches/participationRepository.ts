@@ -1,4 +1,4 @@
-import type { ParticipationState, RosterEntry } from '@sidefoot/api-contract';
+import type { Attendance, ParticipationState, RosterEntry } from '@sidefoot/api-contract';
 import { sql, type Insertable, type Selectable } from 'kysely';
 
 import type { DatabaseContext } from '../../context';
@@ -11,6 +11,7 @@ export type ParticipationRow = Selectable<Participations>;
 export interface RosterRow extends Omit<RosterEntry, 'displayName'> {
   participationId: string;
   displayName: string | null;
+  attendance: Attendance;
 }
 
 /** A literal, not a parameter, so that a prepared statement can use the partial index. */
@@ -103,7 +104,7 @@ export function findRoster(
     .selectFrom('participations')
     .innerJoin('users', 'users.id', 'participations.userId')
     .select(['userId', 'displayName', 'photoUrl', 'participations.position', 'skillLevel', 'state'])
-    .select('participations.id as participationId')
+    .select(['participations.id as participationId', 'attendance'])
     .select(getPlayerVisibility(viewerId, sql.ref('users.id')).as('visibility'))
     .where('matchId', '=', matchId)
     .where(IS_CURRENT_PARTICIPATION)
@@ -134,4 +135,16 @@ export function updateParticipationState(
     .where('id', '=', participationId)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+export async function updateAttendance(
+  { database }: DatabaseContext,
+  participationId: string,
+  attendance: Attendance,
+): Promise<void> {
+  await database
+    .updateTable('participations')
+    .set({ attendance })
+    .where('id', '=', participationId)
+    .execute();
 }

@@ -12,6 +12,20 @@ export function insertMatch(
   return database.insertInto('matches').values(match).returningAll().executeTakeFirstOrThrow();
 }
 
+export async function isTemplateOwner(
+  { database }: DatabaseContext,
+  organizerId: string,
+  templateId: string,
+): Promise<boolean> {
+  const template = await database
+    .selectFrom('templates')
+    .select('id')
+    .where('id', '=', templateId)
+    .where('organizerId', '=', organizerId)
+    .executeTakeFirst();
+  return template !== undefined;
+}
+
 /** FOR UPDATE would deadlock with the foreign key checks of other transactions. */
 export function lockMatch(
   { database }: DatabaseContext,

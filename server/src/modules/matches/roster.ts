@@ -1,4 +1,4 @@
-// Every change of a participation goes through this file. Callers hold the match's lock.
+// Every change of a participation's state goes through this file. Callers hold the match's lock.
 import type { ParticipationState } from '@sidefoot/api-contract';
 
 import type { TransactionContext } from '../../database/transaction';

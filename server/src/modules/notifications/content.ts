@@ -36,6 +36,7 @@ export const DELIVERY_RULES: Record<NotificationType, DeliveryRule> = {
   match_cancelled: { category: 'matchUpdates', isUrgent: true },
   match_handed_over: { category: 'matchUpdates', isUrgent: false },
   match_reminder: { category: 'matchUpdates', isUrgent: false },
+  match_alert: { category: 'alerts', isUrgent: false },
   post_commented: { category: 'groups', isUrgent: false },
   comment_replied: { category: 'groups', isUrgent: false },
 };

@@ -43,6 +43,15 @@ export function findVenue(
     .executeTakeFirst();
 }
 
+/** Ordered by name. */
+export function findVenues(context: DatabaseContext, venueIds: string[]): Promise<VenueRow[]> {
+  return selectVenues(context)
+    .where(sql<boolean>`venues.id = any(${venueIds})`)
+    .orderBy('venues.searchName')
+    .orderBy('venues.id')
+    .execute();
+}
+
 interface VenueSearch {
   center: Coordinates;
   radiusKm: number;

@@ -21,6 +21,7 @@ import {
   addVenuePin,
   findOrInsertVenue,
   findVenue,
+  findVenues,
   findVenuesNear,
   venueCursorSchema,
 } from './repository';
@@ -41,6 +42,11 @@ export async function getVenue(context: ServiceContext, venueId: string): Promis
     );
   }
   return toVenue(row);
+}
+
+/** Ordered by name. */
+export async function listVenues(context: ServiceContext, venueIds: string[]): Promise<Venue[]> {
+  return (await findVenues(context, venueIds)).map(toVenue);
 }
 
 export async function searchVenues(

@@ -28,6 +28,7 @@ const APPEARANCES: Partial<Record<NotificationType, Appearance>> = {
   match_cancelled: { icon: 'cancel', tone: 'danger' },
   match_handed_over: { icon: 'whistle', tone: 'success' },
   match_reminder: { icon: 'alarm', tone: 'success' },
+  match_alert: { icon: 'bell-ring-outline', tone: 'success' },
   post_commented: { icon: 'comment-outline', tone: 'success' },
   comment_replied: { icon: 'reply', tone: 'success' },
 };
