@@ -16,6 +16,10 @@ create table cities (
   lat float8 not null,
   lon float8 not null,
   grid_cell integer not null,
+  -- The bounding box of the default radius, so that one query reads a city and counts its matches.
+  area_cells integer[] not null,
+  lat_span float8 not null,
+  lon_span float8 not null,
   time_zone text not null,
   population integer not null,
   feature_code text not null,

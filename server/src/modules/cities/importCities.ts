@@ -1,7 +1,9 @@
+import { DEFAULT_RADIUS_KM } from '@sidefoot/api-contract';
+
 import type { DatabaseContext } from '../../context';
 import { getCountryName, listQualifiers } from './cityQualifiers';
 import { listCityTerms } from './cityTerms';
-import { getGridCell } from './geography';
+import { getDegreeSpans, getGridCell, listGridCells } from './geography';
 import {
   analyzeCityTables,
   hasCities,
@@ -39,6 +41,8 @@ function toCityRow(city: CityRecord): CityRow {
     lat: city.lat,
     lon: city.lon,
     gridCell: getGridCell(city),
+    areaCells: listGridCells(city, DEFAULT_RADIUS_KM),
+    ...getDegreeSpans(city, DEFAULT_RADIUS_KM),
     timeZone: city.timeZone,
     population: city.population,
     featureCode: city.featureCode,

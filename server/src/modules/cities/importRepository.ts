@@ -21,10 +21,11 @@ export async function hasCities({ database }: DatabaseContext): Promise<boolean>
 
 export async function insertCities({ database }: DatabaseContext, rows: CityRow[]): Promise<void> {
   await sql`
-    insert into cities (id, name, region, country, lat, lon, grid_cell, time_zone, population,
-                        feature_code, search_name, qualifiers)
+    insert into cities (id, name, region, country, lat, lon, grid_cell, area_cells, lat_span, lon_span,
+                        time_zone, population, feature_code, search_name, qualifiers)
     select * from json_to_recordset(${JSON.stringify(rows)}) as city(
       id text, name text, region text, country text, lat float8, lon float8, "gridCell" integer,
+      "areaCells" integer[], "latSpan" float8, "lonSpan" float8,
       "timeZone" text, population integer, "featureCode" text, "searchName" text, qualifiers text[]
     )`.execute(database);
 }

@@ -2,24 +2,22 @@ import { DEFAULT_RADIUS_KM, MAX_EXACT_MATCH_COUNT, type City } from '@sidefoot/a
 import { sql } from 'kysely';
 
 import type { DatabaseContext } from '../../context';
-import { getDegreeSpans, listGridCells } from './geography';
 import { isListedMatch, isMatchInCircle } from './matchConditions';
 
 const SAMPLED_MATCHES_PER_CELL = 10;
 
 export type CitySummaryRow = Omit<City, 'timeZoneLabel' | 'utcOffsetMinutes'>;
+type CityResultRow = CitySummaryRow & { upcomingMatchCount: number };
 
-/** Returns the cities in the order of cityIds. The subselect lets PostgreSQL reuse one plan. */
-export function findCities(
+export function findCity(
   { database }: DatabaseContext,
-  cityIds: string[],
-): Promise<CitySummaryRow[]> {
+  cityId: string,
+): Promise<CitySummaryRow | undefined> {
   return database
     .selectFrom('cities')
     .select(['id', 'name', 'region', 'country', 'lat', 'lon', 'timeZone'])
-    .where(sql<boolean>`id = any((select ${cityIds}::text[])::text[])`)
-    .orderBy(sql`array_position(${cityIds}, id)`)
-    .execute();
+    .where('id', '=', cityId)
+    .executeTakeFirst();
 }
 
 export interface CityLocationRow extends Pick<City, 'id' | 'region' | 'country' | 'lat' | 'lon'> {
@@ -57,37 +55,30 @@ export async function findCitiesWithMatches(
   return rows;
 }
 
-/** Counts the listed matches within the default radius of each city, up to MAX_EXACT_MATCH_COUNT + 1. */
-export async function countUpcomingMatches(
+const IS_MATCH_IN_CITY_AREA = isMatchInCircle({
+  lat: sql`cities.lat`,
+  lon: sql`cities.lon`,
+  latSpan: sql`lat_span`,
+  lonSpan: sql`lon_span`,
+  radiusKm: sql.lit(DEFAULT_RADIUS_KM),
+});
+
+/** Returns the cities in the order of cityIds. The subselect of the ids lets PostgreSQL reuse one plan. */
+export async function findCitiesWithMatchCounts(
   { database }: DatabaseContext,
-  cities: CitySummaryRow[],
+  cityIds: string[],
   now: Date,
-): Promise<Map<string, number>> {
-  const areas = cities.map(({ id, lat, lon }) => ({
-    id,
-    lat,
-    lon,
-    ...getDegreeSpans({ lat, lon }, DEFAULT_RADIUS_KM),
-    cells: listGridCells({ lat, lon }, DEFAULT_RADIUS_KM),
-  }));
-  const isInArea = isMatchInCircle({
-    lat: sql`area.lat`,
-    lon: sql`area.lon`,
-    latSpan: sql`area."latSpan"`,
-    lonSpan: sql`area."lonSpan"`,
-    radiusKm: sql.lit(DEFAULT_RADIUS_KM),
-  });
-  const { rows } = await sql<{ id: string; matchCount: number }>`
-    select area.id, (
+): Promise<CityResultRow[]> {
+  const { rows } = await sql<CityResultRow>`
+    select id, name, region, country, lat, lon, time_zone, (
       select count(*) from (
-        select from unnest(area.cells) as cell
+        select from unnest(area_cells) as cell
         join matches on matches.grid_cell = cell
-        where ${isListedMatch(now)} and ${isInArea}
+        where ${isListedMatch(now)} and ${IS_MATCH_IN_CITY_AREA}
         limit ${sql.lit(MAX_EXACT_MATCH_COUNT + 1)}
       ) as upcoming
-    ) as match_count
-    from json_to_recordset(${JSON.stringify(areas)})
-      as area(id text, lat float8, lon float8, "latSpan" float8, "lonSpan" float8, cells integer[])
-  `.execute(database);
-  return new Map(rows.map(row => [row.id, row.matchCount]));
+    ) as upcoming_match_count
+    from cities where id = any((select ${cityIds}::text[])::text[])
+    order by array_position(${cityIds}, id)`.execute(database);
+  return rows;
 }

@@ -4,7 +4,7 @@ import type { Coordinates } from '@sidefoot/api-contract/distance';
 import type { ServiceContext } from '../../context';
 import { ApiError } from '../../http/ApiError';
 import { getTimeZoneLabel, getUtcOffsetMinutes } from '../../time/timeZones';
-import { countUpcomingMatches, findCities, type CitySummaryRow } from './repository';
+import { findCitiesWithMatchCounts, findCity, type CitySummaryRow } from './repository';
 
 function toCity(row: CitySummaryRow, now: Date): City {
   return {
@@ -15,7 +15,7 @@ function toCity(row: CitySummaryRow, now: Date): City {
 }
 
 export async function getCity(context: ServiceContext, cityId: string): Promise<City> {
-  const [row] = await findCities(context, [cityId]);
+  const row = await findCity(context, cityId);
   if (!row) {
     throw new ApiError(
       'not_found',
@@ -40,9 +40,11 @@ export async function getCityCenter(context: ServiceContext, cityId: string): Pr
 }
 
 export async function getCityResult(context: ServiceContext, cityId: string): Promise<CityResult> {
-  const city = await getCity(context, cityId);
-  const matchCounts = await countUpcomingMatches(context, [city], context.clock.now());
-  return { ...city, upcomingMatchCount: matchCounts.get(cityId) ?? 0 };
+  const [city] = await getCityResults(context, [cityId]);
+  if (!city) {
+    throw new ApiError('not_found', { cityId });
+  }
+  return city;
 }
 
 /** Returns the cities in the order of cityIds, each with its count of upcoming matches. */
@@ -51,10 +53,6 @@ export async function getCityResults(
   cityIds: string[],
 ): Promise<CityResult[]> {
   const now = context.clock.now();
-  const rows = await findCities(context, cityIds);
-  const matchCounts = await countUpcomingMatches(context, rows, now);
-  return rows.map(row => ({
-    ...toCity(row, now),
-    upcomingMatchCount: matchCounts.get(row.id) ?? 0,
-  }));
+  const rows = await findCitiesWithMatchCounts(context, cityIds, now);
+  return rows.map(row => ({ ...toCity(row, now), upcomingMatchCount: row.upcomingMatchCount }));
 }

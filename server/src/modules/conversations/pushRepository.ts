@@ -26,7 +26,7 @@ export function findPushRange(
     .executeTakeFirst();
 }
 
-/** Groups the unmuted members by the newest message in the range that they may see and have not read. */
+/** Groups the unmuted members who have a device by the newest message in the range that they may see and have not read. */
 export async function findPushRecipients(
   { database }: DatabaseContext,
   conversationId: string,
@@ -44,6 +44,9 @@ export async function findPushRecipients(
       order by sequence_number desc limit 1
     ) as unread
     where member.conversation_id = ${conversationId} and not member.is_muted
+      and exists (
+        select from sessions join device_tokens on session_id = sessions.id where user_id = member.user_id
+      )
     group by unread.id, unread.author_id`.execute(database);
   return rows;
 }
