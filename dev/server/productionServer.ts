@@ -29,7 +29,7 @@ export interface ProductionServer {
 }
 
 export async function startProductionServer(
-  environment: NodeJS.ProcessEnv,
+  environment: NodeJS.ProcessEnv & { DATABASE_URL: string; SMTP_URL: string },
 ): Promise<ProductionServer> {
   const port = await getPort();
   const child = spawn(process.execPath, ['server/dist/index.js'], {
