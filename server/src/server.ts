@@ -9,8 +9,10 @@ import { registerErrorHandlers, sendErrorResponse } from './http/errorHandler';
 import { registerHealthRoutes } from './http/healthRoutes';
 import { registerJsonParser } from './http/jsonParser';
 import { registerOpenApi } from './http/openApi';
+import { registerAccountRoutes } from './modules/account/routes';
 import { registerAuthRoutes } from './modules/auth/routes';
 import { registerBillingRoutes } from './modules/billing/routes';
+import { registerBlockRoutes } from './modules/blocks/routes';
 import { registerCityRoutes } from './modules/cities/routes';
 import { registerConversationRoutes } from './modules/conversations/routes';
 import { registerDownloadRoutes } from './modules/downloads/routes';
@@ -28,6 +30,7 @@ import { registerPageRoutes } from './modules/pages/routes';
 import { registerPlayerRoutes } from './modules/players/routes';
 import { registerSavedSearchRoutes } from './modules/savedSearches/routes';
 import { registerTemplateRoutes } from './modules/templates/routes';
+import { registerReportRoutes } from './modules/reports/routes';
 import { registerUserRoutes } from './modules/users/routes';
 import { registerVenueRoutes } from './modules/venues/routes';
 import { registerRealtime } from './realtime/registerRealtime';
@@ -58,8 +61,10 @@ export async function buildServer(context: ServiceContext): Promise<FastifyInsta
   await registerRealtime(server, context, eventSubscriber);
 
   registerAttendanceRoutes(server, context);
+  registerAccountRoutes(server, context);
   registerAuthRoutes(server, context);
   registerBillingRoutes(server, context);
+  registerBlockRoutes(server, context);
   registerCityRoutes(server, context);
   registerConversationRoutes(server, context);
   registerDiscoverRoutes(server, context);
@@ -76,6 +81,7 @@ export async function buildServer(context: ServiceContext): Promise<FastifyInsta
   registerPlayerRoutes(server, context);
   registerSavedSearchRoutes(server, context);
   registerTemplateRoutes(server, context);
+  registerReportRoutes(server, context);
   registerUserRoutes(server, context);
   registerVenueRoutes(server, context);
 

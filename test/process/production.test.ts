@@ -104,3 +104,28 @@ it('exits with code 0 on SIGTERM', async () => {
 
   expect(await server.stopProcess('SIGTERM')).toBe(0);
 });
+
+function runStaffCommand(...commandArguments: string[]) {
+  return promisify(execFile)('npm', ['run', '--silent', 'staff', '--', ...commandArguments], {
+    env: { ...process.env, DATABASE_URL: databaseUrl },
+  });
+}
+
+it('grants and revokes the staff role with the staff command', async () => {
+  const server = await startServer();
+  const [city] = (await server.sendRequest('GET /cities?q=lisboa')).body.items;
+  const moderator = await signUp(server, 'moderator@example.com', city.id);
+
+  await runStaffCommand('grant', 'Moderator@Example.com');
+  expect((await server.sendRequest('GET /staff/reported-items', moderator)).status).toBe(200);
+
+  await runStaffCommand('revoke', 'moderator@example.com');
+  expect((await server.sendRequest('GET /staff/reported-items', moderator)).status).toBe(403);
+});
+
+it('exits the staff command with 1 for an unknown email address', async () => {
+  await expect(runStaffCommand('grant', 'nobody@example.com')).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('nobody@example.com'),
+  });
+});

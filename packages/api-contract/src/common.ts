@@ -48,6 +48,7 @@ export function createIntegerSchema({ min, max }: Range): z.ZodInt {
 
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
+export const userIdParamsSchema = z.object({ userId: idSchema });
 export const cityIdSchema = z.string('Choose a city.').regex(/^\d{1,10}$/, 'Choose a city.');
 export const positionSchema = z.enum(POSITIONS, 'Choose a position.');
 export const skillLevelSchema = z.literal(SKILL_LEVELS, 'Choose a level.');

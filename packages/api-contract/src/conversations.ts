@@ -19,6 +19,8 @@ export const authorSchema = z.object({
 });
 export type Author = z.infer<typeof authorSchema>;
 
+export const authorPageSchema = createPageSchema(authorSchema);
+
 /** The short form of a message, for a quote or the inbox. */
 const messagePreviewSchema = z.object({
   author: authorSchema,

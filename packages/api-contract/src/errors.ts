@@ -74,6 +74,11 @@ export const ERROR_DEFINITIONS = {
     message: 'User status is suspended',
     userMessage: 'This account is suspended. Contact support if you think this is a mistake.',
   },
+  not_staff: {
+    status: 403,
+    message: 'User role is not staff',
+    userMessage: 'Only Sidefoot staff can do that.',
+  },
   profile_required: {
     status: 409,
     message: 'User has no profile; call PUT /me/profile first',

@@ -34,7 +34,12 @@ export const groupSchema = z.object({
 export type Group = z.infer<typeof groupSchema>;
 
 export const groupPageSchema = createPageSchema(groupSchema);
-export const groupMemberPageSchema = createPageSchema(authorSchema);
+
+/** isBlocked is true when the requesting user has blocked the member. */
+const groupMemberSchema = authorSchema.extend({ isBlocked: z.boolean() });
+export type GroupMember = z.infer<typeof groupMemberSchema>;
+
+export const groupMemberPageSchema = createPageSchema(groupMemberSchema);
 export const groupMemberParamsSchema = z.object({ id: idSchema, userId: idSchema });
 
 export const groupSearchQuerySchema = pageQuerySchema.extend({

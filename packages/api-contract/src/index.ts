@@ -16,6 +16,7 @@ export * from './membership';
 export * from './notifications';
 export * from './players';
 export * from './savedSearches';
+export * from './reports';
 export * from './socket';
 export * from './templates';
 export * from './users';

@@ -38,6 +38,8 @@ interface ServerPayloads {
   'session.ready': { userId: string };
   'request.ok': unknown;
   'request.error': ErrorResponse;
+  /** The user blocked or unblocked someone, possibly on another device. */
+  'block.changed': object;
   /** The user's membership, read position or mute setting changed, possibly on another device. */
   'conversation.changed': { conversationId: string };
   'message.new': Message;

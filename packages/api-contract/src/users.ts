@@ -24,6 +24,9 @@ export const userSchema = z.object({
   plan: z.enum(PLANS),
   planExpiresAt: instantSchema.nullable(),
   status: z.enum(USER_STATUSES),
+  role: z.enum(['player', 'staff']),
+  /** Changes with every block and unblock, so that each device knows to discard its cache. */
+  blockListVersion: z.number(),
   createdAt: instantSchema,
 });
 export type User = z.infer<typeof userSchema>;
@@ -35,3 +38,9 @@ export const profileBodySchema = z.object({
   cityId: cityIdSchema,
 });
 export type ProfileBody = z.infer<typeof profileBodySchema>;
+
+export const deleteAccountQuerySchema = z.object({
+  /** Also deletes the user's messages, posts, comments and match notes. */
+  eraseText: z.stringbool().default(false),
+});
+export type DeleteAccountQuery = z.infer<typeof deleteAccountQuerySchema>;

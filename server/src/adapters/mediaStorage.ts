@@ -1,4 +1,4 @@
-import { mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, open, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 
@@ -21,6 +21,17 @@ export async function writeMediaFile(
   const filePath = getMediaPath(config, attachmentId, variant);
   await mkdir(path.dirname(filePath), { recursive: true });
   await writeFile(filePath, content, { flush: true });
+}
+
+export async function copyMediaFile(
+  config: Config,
+  sourceId: string,
+  copyId: string,
+  variant: MediaVariant,
+): Promise<void> {
+  const copyPath = getMediaPath(config, copyId, variant);
+  await mkdir(path.dirname(copyPath), { recursive: true });
+  await copyFile(getMediaPath(config, sourceId, variant), copyPath);
 }
 
 export async function openMediaFile(

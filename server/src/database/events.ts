@@ -13,11 +13,13 @@ interface MessageIds {
 
 /** A change that every server process hears about. It holds ids and states only: NOTIFY carries at most 8,000 bytes. */
 export type DomainEvent =
+  | { type: 'block.changed'; userId: string }
   | { type: 'conversation.changed'; conversationId: string; userId: string }
   | ({ type: 'message.new' } & MessageIds)
   | ({ type: 'message.hidden'; hidden: boolean } & MessageIds)
   | ({ type: 'reaction.changed'; userId: string; hasReacted: boolean } & MessageIds)
   | { type: 'group.changed'; groupId: string }
+  | { type: 'match.changed'; matchId: string }
   | { type: 'match.status'; matchId: string; status: MatchStatus }
   | { type: 'notification.new'; userId: string; notificationId: string }
   | { type: 'participation.changed'; matchId: string; userId: string; state: ParticipationState }

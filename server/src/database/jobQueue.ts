@@ -68,6 +68,16 @@ export async function enqueueJobs<Name extends JobName>(
       graphile_worker.add_job(${name}, payload, run_at => ${clock.now()})`.execute(database);
 }
 
+/** Removes the pending jobs whose jobKey matches a LIKE pattern. */
+export async function removeJobsByKeyPattern(
+  { database }: ServiceContext,
+  keyPattern: string,
+): Promise<void> {
+  await sql`
+    select graphile_worker.remove_job(key) from graphile_worker.jobs
+    where key like ${keyPattern}`.execute(database);
+}
+
 /** graphile-worker would keep the jobs of a killed process locked for 4 hours. */
 export async function unlockAbandonedJobs({ database, clock }: ServiceContext): Promise<void> {
   const lockedBefore = subMinutes(clock.now(), ABANDONED_JOB_TIMEOUT_MINUTES);

@@ -20,6 +20,7 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Routes require an access token unless this is set. */
     isPublic?: boolean;
+    isStaffOnly?: boolean;
     isRateLimitExempt?: boolean;
   }
 

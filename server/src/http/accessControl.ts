@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 
 import type { ServiceContext } from '../context';
 import { authenticateAccessToken } from '../modules/auth/sessions';
+import { isStaff } from '../modules/users/accountStatus';
 import { ApiError } from './ApiError';
 import type { ApiServer } from './ApiServer';
 
@@ -27,7 +28,7 @@ export async function registerAccessControl(
   server.decorateRequest('sessionId', '');
 
   server.addHook('onRequest', async (request, reply) => {
-    const { isPublic, isRateLimitExempt } = request.routeOptions.config;
+    const { isPublic, isStaffOnly, isRateLimitExempt } = request.routeOptions.config;
 
     const accessToken = getBearerToken(request);
     const session = accessToken && (await authenticateAccessToken(context, accessToken));
@@ -46,6 +47,9 @@ export async function registerAccessControl(
 
     if (!session && !isPublic && !request.is404) {
       throw new ApiError('unauthorized');
+    }
+    if (isStaffOnly && !(await isStaff(context, request.userId))) {
+      throw new ApiError('not_staff', { userId: request.userId });
     }
   });
 }

@@ -15,7 +15,8 @@ export async function deliverNewMessage(
   if (!row || row.hidden) {
     return;
   }
-  const message = toMessage(row);
+  // The row is the author's view. An early reaction follows in its own event, which checks blocks.
+  const message = { ...toMessage(row), ballReactions: [] };
   const quoteViewerIds = new Set(
     message.replyTo
       ? await filterUnblockedUserIds(context, message.replyTo.author.userId, audienceIds)

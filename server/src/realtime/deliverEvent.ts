@@ -9,10 +9,23 @@ import {
 import type { RealtimeContext } from './handleFrame';
 import { sendFrame } from './SocketRegistry';
 
+/** A subscription can predate a block with the organizer. A deleted match has no organizer. */
+async function findUnblockedSubscriberIds(
+  context: RealtimeContext,
+  matchId: string,
+): Promise<string[]> {
+  const subscriberIds = context.registry.listSubscriberIds(matchId);
+  if (subscriberIds.length === 0) {
+    return [];
+  }
+  const [organizerId] = await findOrganizerIds(context, matchId);
+  return organizerId ? filterUnblockedUserIds(context, organizerId, subscriberIds) : subscriberIds;
+}
+
 async function findMatchAudience(context: RealtimeContext, matchId: string): Promise<string[]> {
   return [
     ...(await findRosterUserIds(context, matchId)),
-    ...context.registry.listSubscriberIds(matchId),
+    ...(await findUnblockedSubscriberIds(context, matchId)),
   ];
 }
 
@@ -79,6 +92,8 @@ export async function deliverEvent(context: RealtimeContext, event: DomainEvent)
     return;
   }
   switch (event.type) {
+    case 'block.changed':
+      return context.registry.sendToUsers([event.userId], { type: event.type, payload: {} });
     case 'conversation.changed':
       return context.registry.sendToUsers([event.userId], {
         type: event.type,
@@ -95,6 +110,11 @@ export async function deliverEvent(context: RealtimeContext, event: DomainEvent)
       return deliverMessageVisibility(context, event);
     case 'reaction.changed':
       return deliverReaction(context, event);
+    case 'match.changed':
+      return context.registry.sendToUsers(await findMatchAudience(context, event.matchId), {
+        type: event.type,
+        payload: { matchId: event.matchId },
+      });
     case 'match.status':
       return deliverMatchStatus(context, event);
     case 'participation.changed':

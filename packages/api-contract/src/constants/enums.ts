@@ -55,3 +55,11 @@ export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
 export const CONVERSATION_TYPES = ['direct', 'match', 'group'] as const;
 export type ConversationType = (typeof CONVERSATION_TYPES)[number];
+
+export const REPORT_TARGET_TYPES = ['user', 'message', 'post', 'comment', 'match'] as const;
+
+export const REPORT_REASONS = ['spam', 'harassment', 'inappropriate', 'underage', 'other'] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
+export const REPORT_RESOLUTIONS = ['hide', 'dismiss', 'suspend'] as const;
+export type ReportResolution = (typeof REPORT_RESOLUTIONS)[number];

@@ -72,3 +72,8 @@ export const GROUP_NAME_LENGTH: Range = { min: 3, max: 60 };
 export const GROUP_DESCRIPTION_LENGTH: Range = { min: 0, max: 500 };
 export const POST_BODY_LENGTH: Range = { min: 0, max: 2000 };
 export const COMMENT_BODY_LENGTH: Range = { min: 1, max: 2000 };
+
+// Reports
+export const REPORT_NOTE_LENGTH: Range = { min: 0, max: 1000 };
+/** Open reports from this many different people hide an item until it is reviewed. */
+export const AUTO_HIDE_REPORTER_COUNT = 3;

@@ -1,9 +1,10 @@
 create type player_position as enum ('GK', 'DEF', 'MID', 'FWD', 'ANY');
 create type user_status as enum ('active', 'suspended', 'deleted');
+create type user_role as enum ('player', 'staff');
 
 create table users (
   id uuid primary key default gen_random_uuid(),
-  email text unique,
+  email text,
   birth_date date,
   display_name text,
   position player_position not null default 'ANY',
@@ -12,9 +13,17 @@ create table users (
   photo_url text,
   plan_expires_at timestamptz,
   status user_status not null default 'active',
+  suspended_at timestamptz,
+  role user_role not null default 'player',
+  block_list_version integer not null default 0,
   created_at timestamptz not null,
   check (birth_date is not null or status = 'deleted')
 );
+
+-- Partial, so that email is not a key column. Erasing a key column would lock the row FOR UPDATE,
+-- which deadlocks with the foreign key checks of other transactions.
+create unique index users_email_index on users (email) where email is not null;
+create index users_suspended_index on users (suspended_at, id) where suspended_at is not null;
 
 create table sign_in_codes (
   id bigint generated always as identity primary key,

@@ -1,4 +1,4 @@
-create type attachment_parent_type as enum ('message', 'post', 'profile');
+create type attachment_parent_type as enum ('message', 'post', 'profile', 'report');
 
 create table attachments (
   id uuid primary key default gen_random_uuid(),
@@ -12,6 +12,8 @@ create table attachments (
   parent_type attachment_parent_type,
   parent_id uuid,
   sort_order integer,
+  -- The attachment from which a report's copy was made. It may have been deleted since.
+  source_id uuid,
   created_at timestamptz not null
 );
 create index attachments_parent_index on attachments (parent_id);

@@ -11,7 +11,7 @@ create table conversations (
   title text,
   last_sequence_number integer not null default 0,
   last_pushed_sequence_number integer not null default 0,
-  last_activity_at timestamptz not null
+  created_at timestamptz not null
 );
 
 create table conversation_members (

@@ -99,3 +99,10 @@ export async function deleteExpiredSessions(
     )
     .execute();
 }
+
+export function deleteSessionsOfUser(
+  { database }: DatabaseContext,
+  userId: string,
+): Promise<{ id: string }[]> {
+  return database.deleteFrom('sessions').where('userId', '=', userId).returning('id').execute();
+}

@@ -11,6 +11,7 @@ import { getUser } from '../users/service';
 import { hashSecret } from './hashSecret';
 import {
   deleteSession,
+  deleteSessionsOfUser,
   findSessionByToken,
   insertSession,
   insertTokens,
@@ -55,7 +56,13 @@ export async function startSession(
 ): Promise<SignInResult> {
   const user = await getUser(transaction, userId);
   if (user.status === 'suspended') {
-    throw new ApiError('account_suspended', { userId });
+    throw new ApiError(
+      'account_suspended',
+      { userId },
+      {
+        userMessage: `This account is suspended for breaking the community standards. If you think this is a mistake, write to ${transaction.config.SUPPORT_EMAIL}.`,
+      },
+    );
   }
   const session = await insertSession(transaction, userId, transaction.clock.now());
   return { ...(await issueTokens(transaction, session.id)), user };
@@ -104,4 +111,14 @@ export async function endSession(context: ServiceContext, refreshToken: string):
       });
     }
   });
+}
+
+/** Also closes the user's sockets and unregisters their devices. */
+export async function endAllSessions(
+  transaction: TransactionContext,
+  userId: string,
+): Promise<void> {
+  for (const { id: sessionId } of await deleteSessionsOfUser(transaction, userId)) {
+    transaction.publishEvent({ type: 'session.ended', userId, sessionId });
+  }
 }

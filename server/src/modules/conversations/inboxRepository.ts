@@ -59,9 +59,18 @@ function selectUnreadCount(viewerId: string): RawBuilder<number> {
   )`;
 }
 
+/** Reads only visible messages, so that a blocked user's message does not reorder the inbox. */
+function selectLastActivityTime(viewerId: string): RawBuilder<Date> {
+  return sql`coalesce((
+    select messages.created_at from messages
+    where conversation_id = conversations.id and ${isVisibleMessage('messages', viewerId)}
+    order by sequence_number desc limit 1
+  ), conversations.created_at)`;
+}
+
 function selectConversations(viewerId: string, now: Date): RawBuilder<ConversationRow> {
   return sql`
-    select conversations.id, conversations.type, conversations.match_id, conversations.last_activity_at,
+    select conversations.id, conversations.type, conversations.match_id, last_activity_at,
       coalesce(matches.title, conversations.title) as title,
       member.is_muted,
       ${IS_READ_ONLY} as is_read_only,
@@ -76,6 +85,7 @@ function selectConversations(viewerId: string, now: Date): RawBuilder<Conversati
       ${selectMessagePreview(viewerId, sql`previewed.conversation_id = conversations.id`)} as last_message,
       ${selectUnreadCount(viewerId)} as unread_count
     from ${MEMBERSHIPS}
+    cross join lateral (select ${selectLastActivityTime(viewerId)} as last_activity_at) as activity
     where member.user_id = ${viewerId} and ${hasNoBlockWithPeer(viewerId)}`;
 }
 

@@ -14,7 +14,7 @@ export async function addMatchChatMember(
 ): Promise<void> {
   await insertMember(
     transaction,
-    { id: matchId, type: 'match', matchId, lastActivityAt: transaction.clock.now() },
+    { id: matchId, type: 'match', matchId, createdAt: transaction.clock.now() },
     userId,
   );
 }
@@ -27,7 +27,7 @@ export async function addGroupChatMember(
 ): Promise<void> {
   await insertMember(
     transaction,
-    { id: group.id, type: 'group', title: group.name, lastActivityAt: transaction.clock.now() },
+    { id: group.id, type: 'group', title: group.name, createdAt: transaction.clock.now() },
     userId,
   );
 }

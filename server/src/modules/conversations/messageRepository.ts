@@ -83,3 +83,14 @@ export async function isMessageInConversation(
     .executeTakeFirst();
   return message?.conversationId === conversationId;
 }
+
+export async function markMessagesOfAuthorDeleted(
+  { database }: DatabaseContext,
+  filter: { authorId: string; body?: string },
+): Promise<void> {
+  await database
+    .updateTable('messages')
+    .set({ isDeleted: true, body: '' })
+    .where(eb => eb.and(filter))
+    .execute();
+}

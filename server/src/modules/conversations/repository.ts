@@ -22,7 +22,7 @@ export async function upsertDirectConversation(
   const directKey = userIds.toSorted().join();
   const { id } = await database
     .insertInto('conversations')
-    .values({ type: 'direct', directKey, lastActivityAt: now })
+    .values({ type: 'direct', directKey, createdAt: now })
     .onConflict(conflict => conflict.column('directKey').doUpdateSet({ type: 'direct' }))
     .returning('id')
     .executeTakeFirstOrThrow();
@@ -99,11 +99,10 @@ export async function advanceReadPosition(
 export function incrementSequenceNumber(
   { database }: DatabaseContext,
   conversationId: string,
-  now: Date,
 ): Promise<SequenceNumbers | undefined> {
   return database
     .updateTable('conversations')
-    .set(eb => ({ lastSequenceNumber: eb('lastSequenceNumber', '+', 1), lastActivityAt: now }))
+    .set(eb => ({ lastSequenceNumber: eb('lastSequenceNumber', '+', 1) }))
     .where('id', '=', conversationId)
     .returning(['lastSequenceNumber', 'lastPushedSequenceNumber'])
     .executeTakeFirst();
@@ -118,5 +117,18 @@ export async function updateChatTitle(
     .updateTable('conversations')
     .set({ title })
     .where('id', '=', conversationId)
+    .execute();
+}
+
+export async function deleteMatchChatMemberships(
+  { database }: DatabaseContext,
+  userId: string,
+): Promise<void> {
+  await database
+    .deleteFrom('conversationMembers')
+    .using('conversations')
+    .whereRef('conversations.id', '=', 'conversationId')
+    .where('type', '=', 'match')
+    .where('userId', '=', userId)
     .execute();
 }

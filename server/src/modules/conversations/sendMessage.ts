@@ -29,7 +29,7 @@ async function appendMessage(
       'The message you replied to is no longer available.',
     );
   }
-  const numbers = await incrementSequenceNumber(transaction, conversationId, now);
+  const numbers = await incrementSequenceNumber(transaction, conversationId);
   if (!numbers) {
     throw new ApiError('not_found', { conversationId });
   }

@@ -9,6 +9,7 @@ import { hashSecret } from '../auth/hashSecret';
 import { isMessageVisible } from '../conversations/messages';
 import { isPostVisible } from '../groups/posts';
 import { findAttachment, type AttachmentRow } from '../media/service';
+import { isStaff } from '../users/accountStatus';
 import { isProfilePhotoVisible } from './repository';
 
 const SIGNED_LINK_TTL_SECONDS = 60;
@@ -23,6 +24,7 @@ const VISIBILITY_RULES: Record<AttachmentParentType, VisibilityRule> = {
   message: isMessageVisible,
   post: isPostVisible,
   profile: isProfilePhotoVisible,
+  report: isStaff,
 };
 
 async function isAttachmentVisible(

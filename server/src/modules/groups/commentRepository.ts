@@ -93,3 +93,10 @@ export async function deleteCommentRow(
 ): Promise<void> {
   await database.deleteFrom('comments').where('id', '=', commentId).execute();
 }
+
+export async function deleteCommentsOfAuthor(
+  { database }: DatabaseContext,
+  authorId: string,
+): Promise<void> {
+  await database.deleteFrom('comments').where('authorId', '=', authorId).execute();
+}

@@ -17,7 +17,7 @@ import {
 } from './commentRepository';
 import { getGroup } from './groups';
 import { assertMember } from './members';
-import { assertAuthorOrOwner, getPost, lockPost } from './posts';
+import { assertAuthorOrOwner, getPost, isPostVisible, lockPost } from './posts';
 
 /** These quote nothing, so a comment that is later deleted or hidden leaves no text behind. */
 const NOTIFICATION_TEXTS = {
@@ -89,7 +89,10 @@ async function notifyAuthors(
 
   const group = await getGroup(transaction, comment.authorId, post.groupId);
   for (const [userId, type] of typesByUserId) {
-    if (await findVisibleComment(transaction, userId, comment.id)) {
+    if (
+      (await isPostVisible(transaction, userId, post.id)) &&
+      (await findVisibleComment(transaction, userId, comment.id))
+    ) {
       await notifyUsers(transaction, [userId], {
         type,
         title: group.name,

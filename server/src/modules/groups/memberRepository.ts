@@ -1,9 +1,9 @@
-import type { Author } from '@sidefoot/api-contract';
+import type { Author, PlayerVisibility } from '@sidefoot/api-contract';
 import { sql } from 'kysely';
 
 import type { DatabaseContext } from '../../context';
 import type { PageRequest } from '../../http/paging';
-import { hasNoBlockBetween } from '../blocks/blockRule';
+import { getPlayerVisibility } from '../blocks/playerVisibility';
 import { selectAuthor } from '../users/author';
 
 export interface GroupMemberKey {
@@ -49,18 +49,24 @@ export function findGroupIdsOfUser(
     .execute();
 }
 
+/** Includes the members whom the viewer blocked, so that an owner can still remove them. */
 export function findVisibleMembers(
   { database }: DatabaseContext,
   viewerId: string,
   groupId: string,
   { after = 0, rowLimit }: PageRequest<number>,
-): Promise<{ member: Author; joinOrder: number }[]> {
+): Promise<{ member: Author; joinOrder: number; visibility: PlayerVisibility }[]> {
+  const visibility = getPlayerVisibility(viewerId, sql.ref('userId'));
   return database
     .selectFrom('groupMembers')
-    .select(['joinOrder', selectAuthor(sql.ref('userId')).as('member')])
+    .select([
+      'joinOrder',
+      selectAuthor(sql.ref('userId')).as('member'),
+      visibility.as('visibility'),
+    ])
     .where('groupId', '=', groupId)
     .where('isRemoved', '=', false)
-    .where(hasNoBlockBetween(viewerId, sql.ref('userId')))
+    .where(visibility, '<>', 'anonymous')
     .where('joinOrder', '>', after)
     .orderBy('joinOrder')
     .limit(rowLimit)

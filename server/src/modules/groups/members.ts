@@ -1,5 +1,5 @@
 // Every change of a group's members goes through this file, under the group's lock.
-import type { Author, Page, PageQuery } from '@sidefoot/api-contract';
+import type { GroupMember, Page, PageQuery } from '@sidefoot/api-contract';
 
 import type { ServiceContext } from '../../context';
 import { runTransaction, type TransactionContext } from '../../database/transaction';
@@ -162,11 +162,11 @@ export async function listMembers(
   viewerId: string,
   groupId: string,
   query: PageQuery,
-): Promise<Page<Author>> {
+): Promise<Page<GroupMember>> {
   const pageRequest = parsePageRequest(numberCursorSchema, query);
   const rows = await findVisibleMembers(context, viewerId, groupId, pageRequest);
   return createPage(rows, pageRequest, {
-    toItem: row => row.member,
+    toItem: row => ({ ...row.member, isBlocked: row.visibility === 'blocked' }),
     toCursor: row => row.joinOrder,
   });
 }

@@ -109,3 +109,13 @@ export async function setReactionRow(
       .execute();
   }
 }
+
+export async function deletePostsOfAuthor(
+  { database }: DatabaseContext,
+  filter: { authorId: string; body?: string },
+): Promise<void> {
+  await database
+    .deleteFrom('posts')
+    .where(eb => eb.and(filter))
+    .execute();
+}

@@ -93,3 +93,14 @@ export async function deleteMatchRow(
 ): Promise<void> {
   await database.deleteFrom('matches').where('id', '=', matchId).execute();
 }
+
+export async function eraseNotesOfOrganizer(
+  { database }: DatabaseContext,
+  organizerId: string,
+): Promise<void> {
+  await database
+    .updateTable('matches')
+    .set({ notes: '', feeNote: null })
+    .where('organizerId', '=', organizerId)
+    .execute();
+}

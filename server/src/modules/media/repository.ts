@@ -100,3 +100,22 @@ export function deleteUnattachedRows(
     .returning('id')
     .execute();
 }
+
+/** Finds the attachments of sourceParentId that have no copy under copyParentId. Their deletion waits for the transaction. */
+export function lockUncopiedAttachments(
+  { database }: DatabaseContext,
+  sourceParentId: string,
+  copyParentId: string,
+): Promise<AttachmentRow[]> {
+  const copiedIds = database
+    .selectFrom('attachments')
+    .select('sourceId')
+    .where('parentId', '=', copyParentId);
+  return database
+    .selectFrom('attachments')
+    .selectAll()
+    .where('parentId', '=', sourceParentId)
+    .where('id', 'not in', copiedIds)
+    .forKeyShare()
+    .execute();
+}

@@ -70,3 +70,10 @@ export async function incrementUsageCounter(
     .executeTakeFirst();
   return counter !== undefined;
 }
+
+export async function deleteUsageCounters(
+  { database }: DatabaseContext,
+  userId: string,
+): Promise<void> {
+  await database.deleteFrom('usageCounters').where('userId', '=', userId).execute();
+}

@@ -33,3 +33,10 @@ export function saveNotificationPrefs(
     .returning(NOTIFICATION_CATEGORIES)
     .executeTakeFirstOrThrow();
 }
+
+export async function deleteNotificationPrefs(
+  { database }: DatabaseContext,
+  userId: string,
+): Promise<void> {
+  await database.deleteFrom('notificationPrefs').where('userId', '=', userId).execute();
+}

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { NotificationCategory, PushMessage } from '@sidefoot/api-contract';
 import { addSeconds } from 'date-fns/addSeconds';
 
@@ -45,7 +47,11 @@ async function scheduleRetry(
     context,
     'retryPush',
     { ...attempt, userId, sessionId, attemptNumber: attempt.attemptNumber + 1 },
-    { runAt: addSeconds(context.clock.now(), delaySeconds) },
+    {
+      runAt: addSeconds(context.clock.now(), delaySeconds),
+      // deleteNotificationData finds the job by the user ids in this key.
+      jobKey: `retryPush:${userId}:${attempt.actorId}:${randomUUID()}`,
+    },
   );
 }
 

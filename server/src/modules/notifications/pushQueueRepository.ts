@@ -51,3 +51,10 @@ export async function deleteQueuedPushes(
 ): Promise<void> {
   await database.deleteFrom('queuedPushes').where('sessionId', '=', sessionId).execute();
 }
+
+export async function deletePushesOfActor(
+  { database }: DatabaseContext,
+  actorId: string,
+): Promise<void> {
+  await database.deleteFrom('queuedPushes').where('actorId', '=', actorId).execute();
+}

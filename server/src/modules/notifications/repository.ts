@@ -125,3 +125,10 @@ export async function markNotificationsRead(
     .where('sequenceNumber', '<=', newestSequenceNumber)
     .execute();
 }
+
+export async function deleteNotificationsOfUser(
+  { database }: DatabaseContext,
+  userId: string,
+): Promise<void> {
+  await database.deleteFrom('notifications').where('userId', '=', userId).execute();
+}

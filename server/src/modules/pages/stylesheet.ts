@@ -24,6 +24,11 @@ export const STYLESHEET = html`<style>
   main.column { display: grid; gap: 12px; margin-top: -24px; padding-bottom: 32px; }
   .brand { display: flex; align-items: center; gap: 8px; margin-bottom: 32px; font-size: 1.125rem; font-weight: 800; }
   .card { display: grid; gap: 4px; padding: 16px; border: 1px solid var(--border); border-radius: 16px; background: var(--surface); }
+  .prose, .prose ul { display: grid; gap: 8px; line-height: 1.5; }
+  .prose ul { padding-left: 20px; }
+  .prose ::marker { color: var(--primary); }
+  .links { display: flex; flex-wrap: wrap; justify-content: center; font-size: 0.875rem; }
+  .links a { padding: 13px 8px; }
   .secondary { color: var(--text-secondary); font-size: 0.875rem; }
   .centered { text-align: center; }
   .bar { height: 6px; margin-top: 8px; border-radius: 3px; background: var(--border); }

@@ -88,3 +88,11 @@ export function setPhotoUrl(
 ): Promise<void> {
   return updateUser(transaction, userId, { photoUrl });
 }
+
+/** The caller holds the user's lock. */
+export function incrementBlockListVersion(
+  transaction: TransactionContext,
+  user: UserRow,
+): Promise<void> {
+  return updateUser(transaction, user.id, { blockListVersion: user.blockListVersion + 1 });
+}
