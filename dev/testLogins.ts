@@ -20,4 +20,5 @@ export const TEST_LOGINS = {
     displayName: 'Riley K.',
     description: 'Free player at the limits',
   },
+  staff: { email: 'staff@sidefoot.example', displayName: 'Casey L.', description: 'Moderator' },
 };

@@ -6,6 +6,7 @@ import { listDemoMatches } from './matchSchedule';
 import { seedMemberships } from './membership';
 import { seedOrganizerActivity } from './organizing';
 import { createTestLogins } from './players';
+import { seedReports } from './reports';
 
 /** Creates the demo data through the real services, dated relative to the context's clock. */
 export async function seedDemoData(context: DevContext): Promise<void> {
@@ -17,4 +18,5 @@ export async function seedDemoData(context: DevContext): Promise<void> {
   await seedChats(context, loginIds);
   await seedOrganizerActivity(context, loginIds);
   await seedGroups(context, loginIds);
+  await seedReports(context, loginIds);
 }

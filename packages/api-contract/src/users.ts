@@ -44,3 +44,6 @@ export const deleteAccountQuerySchema = z.object({
   eraseText: z.stringbool().default(false),
 });
 export type DeleteAccountQuery = z.infer<typeof deleteAccountQuerySchema>;
+
+export const supportContactSchema = z.object({ email: z.string() });
+export type SupportContact = z.infer<typeof supportContactSchema>;

@@ -1,4 +1,10 @@
-import type { Author, CreateGroupBody, EditGroupBody, Group, Page } from '@sidefoot/api-contract';
+import type {
+  CreateGroupBody,
+  EditGroupBody,
+  Group,
+  GroupMember,
+  Page,
+} from '@sidefoot/api-contract';
 
 import type { ApiClient } from '../api/ApiClient';
 
@@ -40,7 +46,7 @@ export function fetchGroupMembers(
   api: ApiClient,
   groupId: string,
   cursor?: string,
-): Promise<Page<Author>> {
+): Promise<Page<GroupMember>> {
   return api.request('GET', `/groups/${groupId}/members`, { query: { cursor } });
 }
 

@@ -1,6 +1,7 @@
 import type {
   Notification,
   NotificationBadge,
+  NotificationPrefs,
   Page,
   PushMessage,
   PushMessageList,
@@ -35,4 +36,15 @@ export function unregisterDevice(api: ApiClient, token: string): Promise<void> {
 
 export async function pollPushMessages(api: ApiClient): Promise<PushMessage[]> {
   return (await api.request<PushMessageList>('POST', '/me/device/poll')).items;
+}
+
+export function fetchNotificationPrefs(api: ApiClient): Promise<NotificationPrefs> {
+  return api.request('GET', '/me/notification-prefs');
+}
+
+export function saveNotificationPrefs(
+  api: ApiClient,
+  body: NotificationPrefs,
+): Promise<NotificationPrefs> {
+  return api.request('PUT', '/me/notification-prefs', { body });
 }

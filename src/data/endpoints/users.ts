@@ -1,4 +1,4 @@
-import type { ProfileBody, User } from '@sidefoot/api-contract';
+import type { DeleteAccountQuery, ProfileBody, SupportContact, User } from '@sidefoot/api-contract';
 
 import type { ApiClient } from '../api/ApiClient';
 
@@ -8,4 +8,12 @@ export function fetchCurrentUser(api: ApiClient): Promise<User> {
 
 export function updateProfile(api: ApiClient, body: ProfileBody): Promise<User> {
   return api.request('PUT', '/me/profile', { body });
+}
+
+export function deleteAccount(api: ApiClient, query: DeleteAccountQuery): Promise<void> {
+  return api.request('DELETE', '/account', { query });
+}
+
+export function fetchSupportContact(api: ApiClient): Promise<SupportContact> {
+  return api.request('GET', '/support-contact');
 }

@@ -18,6 +18,8 @@ export const CACHE_POLICIES: Record<string, CachePolicy> = {
   notifications: { staleTimeMs: 0, isPersisted: true },
   players: { staleTimeMs: 0, isPersisted: false },
   products: { staleTimeMs: 0, isPersisted: false },
+  reports: { staleTimeMs: 0, isPersisted: false },
   search: { staleTimeMs: 0, isPersisted: false },
+  settings: { staleTimeMs: 0, isPersisted: true },
   storedValues: { staleTimeMs: Infinity, isPersisted: false },
 };

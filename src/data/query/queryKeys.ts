@@ -1,6 +1,6 @@
 import type { DiscoverFilters } from '@domain/discoverFilters';
 import type { PermissionName } from '@domain/Permissions';
-import type { ConversationType, MyMatchesQuery } from '@sidefoot/api-contract';
+import type { ConversationType, MyMatchesQuery, ReportQueueQuery } from '@sidefoot/api-contract';
 
 import type { GroupSearch } from '../endpoints/groups';
 
@@ -25,12 +25,15 @@ export const queryKeys = {
   myMatches: (period: MyMatchesQuery['period']) => ['matches', 'mine', period],
   match: (matchId: string) => ['matches', 'detail', matchId],
 
+  allPlayers: ['players'],
+  blockedPlayers: ['players', 'blocked'],
   player: (userId: string) => ['players', userId],
 
   allConversations: ['conversations'],
   inbox: (type: ConversationType) => ['conversations', 'inbox', type],
   unreadCounts: ['conversations', 'unreadCounts'],
   conversation: (conversationId: string) => ['conversations', 'detail', conversationId],
+  allMessages: ['messages'],
   messages: (conversationId: string) => ['messages', conversationId],
 
   allGroups: ['groups'],
@@ -40,6 +43,14 @@ export const queryKeys = {
   posts: (groupId: string) => ['groups', 'posts', groupId],
   post: (postId: string) => ['groups', 'post', postId],
   comments: (postId: string) => ['groups', 'comments', postId],
+
+  allReports: ['reports'],
+  reportQueue: (queue: ReportQueueQuery['queue']) => ['reports', 'queue', queue],
+  reportedItem: (itemId: string) => ['reports', 'item', itemId],
+  suspendedPlayers: ['reports', 'suspendedPlayers'],
+
+  notificationPrefs: ['settings', 'notificationPrefs'],
+  supportContact: ['settings', 'supportContact'],
 
   allNotifications: ['notifications'],
   notificationBadge: ['notifications', 'badge'],

@@ -7,6 +7,8 @@ import { addMessageToCache } from './addMessageToCache';
 
 function listOutdatedKeys({ type, payload }: ServerFrame): QueryKey[] {
   switch (type) {
+    case 'block.changed':
+      return [queryKeys.currentUser];
     case 'match.changed':
     case 'match.status':
     case 'participation.changed':

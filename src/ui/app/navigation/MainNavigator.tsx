@@ -16,10 +16,13 @@ import { PhotoViewerScreen } from '@ui/features/photoViewer';
 import { PlayerProfileScreen } from '@ui/features/players';
 import { MembershipScreen, useMembershipSync } from '@ui/features/membership';
 import { EditProfileScreen } from '@ui/features/profile';
+import { ReportedItemScreen, ReportQueueScreen, ReportScreen } from '@ui/features/reports';
+import { BlockedPlayersScreen, DeleteAccountScreen, SettingsScreen } from '@ui/features/settings';
 import { NewVenueScreen, VenuePickerScreen, VenuePinScreen } from '@ui/features/venues';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useBlockListSync } from '../useBlockListSync';
 import { usePushDelivery } from '../usePushDelivery';
 import { MainTabs } from './MainTabs';
 import { useOpenPendingUrl } from './PendingUrlProvider';
@@ -28,6 +31,7 @@ import { createModalOptions, Stack, STACK_OPTIONS } from './stack';
 /** Metro inlines imports at their first use, so getComponent loads a feature when it is first opened. */
 export function MainNavigator(): ReactNode {
   const { t } = useTranslation();
+  useBlockListSync();
   useMembershipSync();
   usePushDelivery();
   useOpenPendingUrl();
@@ -78,6 +82,38 @@ export function MainNavigator(): ReactNode {
         options={{ title: t('groups.post.title') }}
       />
 
+      <Stack.Screen
+        name="Report"
+        getComponent={() => ReportScreen}
+        options={({ route }) =>
+          createModalOptions(t(`safety.reportActions.${route.params.target.targetType}`))
+        }
+      />
+      <Stack.Screen
+        name="ReportQueue"
+        getComponent={() => ReportQueueScreen}
+        options={{ title: t('reports.title') }}
+      />
+      <Stack.Screen
+        name="ReportedItem"
+        getComponent={() => ReportedItemScreen}
+        options={{ title: t('reports.detail.title') }}
+      />
+      <Stack.Screen
+        name="Settings"
+        getComponent={() => SettingsScreen}
+        options={{ title: t('settings.title') }}
+      />
+      <Stack.Screen
+        name="BlockedPlayers"
+        getComponent={() => BlockedPlayersScreen}
+        options={{ title: t('settings.blocked.title') }}
+      />
+      <Stack.Screen
+        name="DeleteAccount"
+        getComponent={() => DeleteAccountScreen}
+        options={{ title: t('settings.deletion.title') }}
+      />
       <Stack.Screen
         name="CityPicker"
         getComponent={() => CityPickerScreen}

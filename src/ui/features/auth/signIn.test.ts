@@ -80,6 +80,7 @@ it('erases the tokens and the persisted cache on sign-out', async () => {
   );
 
   await openTab('Profile');
+  await pressButton(/^Settings/);
   await pressButton(/Sign out/);
   await pressDialogButton('Sign out');
 

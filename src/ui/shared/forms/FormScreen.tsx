@@ -12,6 +12,7 @@ interface FormScreenProps {
   submitLabel: string;
   /** Shown above the submit button. */
   submitHint?: string;
+  isDestructive?: boolean;
   isSubmitting: boolean;
   onSubmit: () => Promise<void> | void;
   children: ReactNode;
@@ -21,6 +22,7 @@ interface FormScreenProps {
 export function FormScreen({
   submitLabel,
   submitHint,
+  isDestructive,
   isSubmitting,
   onSubmit,
   children,
@@ -61,7 +63,13 @@ export function FormScreen({
         hint={submitHint}
         onLayout={event => setActionBarHeight(event.nativeEvent.layout.height)}
       >
-        <Button label={submitLabel} isLoading={isSubmitting} requiresNetwork onPress={submitForm} />
+        <Button
+          label={submitLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          isLoading={isSubmitting}
+          requiresNetwork
+          onPress={submitForm}
+        />
       </ActionBar>
     </View>
   );

@@ -2,13 +2,30 @@ import type { DiscoverFilters } from '@domain/discoverFilters';
 import type { AllowanceAction } from '@domain/membership';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Attachment, City, Group, Match, VerifyBody } from '@sidefoot/api-contract';
+import type {
+  Attachment,
+  Author,
+  City,
+  Group,
+  Match,
+  ReportTarget,
+  VerifyBody,
+} from '@sidefoot/api-contract';
 import type { Coordinates } from '@sidefoot/api-contract/distance';
 
 /** The limit that led to Membership. After a purchase, the user returns to the screen that hit it. */
 export interface Upsell {
   action: AllowanceAction;
   matchTitle?: string;
+}
+
+/** What Report and Block act on. */
+export interface SafetySubject {
+  target: ReportTarget;
+  /** Undefined when blocking is not offered. */
+  author: Author | undefined;
+  /** Set it when a block makes the whole screen unavailable, as in a direct conversation. */
+  closesScreenOnBlock?: boolean;
 }
 
 export type MainTabParamList = {
@@ -42,6 +59,14 @@ export type RootStackParamList = {
   // Chat
   Conversation: { conversationId: string };
   PhotoViewer: { photos: Attachment[]; initialIndex: number };
+
+  // Safety and settings
+  Report: SafetySubject;
+  ReportQueue: undefined;
+  ReportedItem: { itemId: string };
+  Settings: undefined;
+  BlockedPlayers: undefined;
+  DeleteAccount: undefined;
 
   // Groups
   FindGroups: undefined;

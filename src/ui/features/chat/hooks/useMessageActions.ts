@@ -6,6 +6,7 @@ import { useConfirm } from '@ui/shared/components/ConfirmProvider';
 import { useApiMutation } from '@ui/shared/hooks/useApiMutation';
 import { useCurrentUser } from '@ui/shared/hooks/useCurrentUser';
 import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
+import { useSafetyActions } from '@ui/shared/safety/useSafetyActions';
 import { useTranslation } from 'react-i18next';
 
 import { useToggleReaction } from './useToggleReaction';
@@ -18,6 +19,7 @@ export function useMessageActions(
   const { t } = useTranslation();
   const userId = useCurrentUser().id;
   const isOnline = useIsOnline();
+  const listSafetyActions = useSafetyActions();
   const askConfirmation = useConfirm();
   const toggleReaction = useToggleReaction();
   const deleteMutation = useApiMutation(queryKeys.messages(conversation.id), deleteMessage);
@@ -58,6 +60,12 @@ export function useMessageActions(
         onPress: () => confirmDeletion(message),
       });
     }
-    return actions;
+    return actions.concat(
+      listSafetyActions({
+        target: { targetType: 'message', targetId: message.id },
+        author: message.author,
+        closesScreenOnBlock: conversation.type === 'direct',
+      }),
+    );
   };
 }

@@ -7,6 +7,7 @@ import { useConfirm } from '@ui/shared/components/ConfirmProvider';
 import { useAccount } from '@ui/shared/context/AccountContext';
 import { useApiMutation } from '@ui/shared/hooks/useApiMutation';
 import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
+import { useSafetyActions } from '@ui/shared/safety/useSafetyActions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,6 +17,8 @@ interface ContentMenuProps {
   group: Group;
   /** The sheet is open while this is set. */
   target: MenuTarget | undefined;
+  /** On a post's own screen, the post's author. */
+  threadAuthorId?: string;
   onClose: () => void;
   onPostDeleted?: () => void;
 }
@@ -24,6 +27,7 @@ interface ContentMenuProps {
 export function ContentMenu({
   group,
   target,
+  threadAuthorId,
   onClose,
   onPostDeleted,
 }: ContentMenuProps): ReactNode {
@@ -31,6 +35,7 @@ export function ContentMenu({
   const navigation = useNavigation();
   const { userId } = useAccount();
   const isOnline = useIsOnline();
+  const listSafetyActions = useSafetyActions();
   const askConfirmation = useConfirm();
   const deleteMutation = useApiMutation(
     queryKeys.allGroups,
@@ -73,7 +78,13 @@ export function ContentMenu({
         onPress: () => confirmDeletion(menuTarget),
       });
     }
-    return actions;
+    return actions.concat(
+      listSafetyActions({
+        target: { targetType: type, targetId: content.id },
+        author: content.author,
+        closesScreenOnBlock: content.authorId === threadAuthorId,
+      }),
+    );
   }
 
   return (

@@ -76,6 +76,7 @@ export function PostThread({ post, group }: { post: Post; group: Group }): React
       <ContentMenu
         group={group}
         target={menuTarget}
+        threadAuthorId={post.authorId}
         onClose={() => setMenuTarget(undefined)}
         onPostDeleted={() => navigation.goBack()}
       />

@@ -72,6 +72,7 @@ export function GroupMembersScreen({ route }: ScreenProps<'GroupMembers'>): Reac
           <ListRow
             leading={<ProfileAvatarButton player={member} />}
             title={member.displayName}
+            subtitle={member.isBlocked ? t('safety.blockedLabel') : undefined}
             trailing={renderTrailing(member)}
           />
         )}

@@ -4,6 +4,7 @@ import { IconButton } from '@ui/shared/components/IconButton';
 import { ActionSheet, type SheetAction } from '@ui/shared/components/ActionSheet';
 import { Row } from '@ui/shared/components/Stack';
 import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
+import { useSafetyActions } from '@ui/shared/safety/useSafetyActions';
 import type { ColorName } from '@ui/shared/theme';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +29,7 @@ export function MatchHeaderActions({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const listSafetyActions = useSafetyActions();
   const { shareMatch, addToCalendar } = useMatchSharing(match);
   const { confirmDeletion, isDeleting } = useDeleteMatch(match);
   const { startAction, pendingAction } = useRosterAction(match);
@@ -69,6 +71,14 @@ export function MatchHeaderActions({
     );
   }
 
+  const safetyActions = listSafetyActions({
+    target: { targetType: 'match', targetId: match.id },
+    author: match.roster.find(
+      player => player.userId === match.organizerId && player.visibility === 'visible',
+    ),
+    closesScreenOnBlock: match.viewerState === null || match.viewerState === 'removed',
+  });
+
   return (
     <Row gap="xxs">
       {canManage ? (
@@ -97,7 +107,7 @@ export function MatchHeaderActions({
       <ActionSheet
         isOpen={isMenuOpen}
         title={match.title}
-        actions={menuActions}
+        actions={[...menuActions, ...safetyActions]}
         onClose={() => setIsMenuOpen(false)}
       />
       <ActionSheet

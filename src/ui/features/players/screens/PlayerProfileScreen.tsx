@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MessageActionBar } from '../components/MessageActionBar';
 import { PlayerCardSkeleton } from '../components/PlayerCardSkeleton';
+import { SafetyCard } from '../components/SafetyCard';
 
 export function PlayerProfileScreen({ route }: ScreenProps<'PlayerProfile'>): ReactNode {
   const { userId } = route.params;
@@ -36,6 +37,7 @@ export function PlayerProfileScreen({ route }: ScreenProps<'PlayerProfile'>): Re
             {player.isBlocked && (
               <Notice tone="danger" icon="cancel" message={t('players.blocked')} />
             )}
+            {!isViewer && <SafetyCard player={player} />}
           </ScreenScrollView>
           {!isViewer && !player.isBlocked && <MessageActionBar userId={userId} />}
         </>

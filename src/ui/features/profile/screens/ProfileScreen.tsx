@@ -7,7 +7,6 @@ import { PlayerCard } from '@ui/shared/components/PlayerCard';
 import { ScreenScrollView } from '@ui/shared/components/ScreenScrollView';
 import { TabScreen } from '@ui/shared/components/TabScreen';
 import { useCurrentUser } from '@ui/shared/hooks/useCurrentUser';
-import { useSignOut } from '@ui/shared/hooks/useSignOut';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +16,6 @@ export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const signOut = useSignOut();
 
   return (
     <TabScreen
@@ -37,11 +35,21 @@ export function ProfileScreen(): ReactNode {
         <MembershipCard />
 
         <CardGroup>
+          {user.role === 'staff' && (
+            <ListRow
+              icon="flag-outline"
+              title={t('reports.title')}
+              subtitle={t('reports.staffOnly')}
+              hasChevron
+              onPress={() => navigation.navigate('ReportQueue')}
+            />
+          )}
           <ListRow
-            icon="logout"
-            title={t('profile.signOut')}
-            subtitle={user.email ?? undefined}
-            onPress={signOut}
+            icon="cog-outline"
+            title={t('settings.title')}
+            subtitle={t('settings.summary')}
+            hasChevron
+            onPress={() => navigation.navigate('Settings')}
           />
         </CardGroup>
       </ScreenScrollView>

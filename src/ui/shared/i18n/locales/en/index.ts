@@ -14,4 +14,7 @@ export { myMatches } from './myMatches';
 export { notifications } from './notifications';
 export { players } from './players';
 export { profile } from './profile';
+export { reports } from './reports';
+export { safety } from './safety';
+export { settings } from './settings';
 export { venues } from './venues';

@@ -1,0 +1,3 @@
+export { BlockedPlayersScreen } from './screens/BlockedPlayersScreen';
+export { DeleteAccountScreen } from './screens/DeleteAccountScreen';
+export { SettingsScreen } from './screens/SettingsScreen';
