@@ -15,6 +15,11 @@ export const TEST_LOGINS = {
     displayName: 'Alex T.',
     description: 'Plus member',
   },
+  expired: {
+    email: 'expired@sidefoot.example',
+    displayName: 'Casey L.',
+    description: 'Expired Plus member',
+  },
   atLimit: {
     email: 'limit@sidefoot.example',
     displayName: 'Riley K.',

@@ -1,6 +1,8 @@
 import { TZDate } from '@date-fns/tz';
+import type { Weekday } from '@sidefoot/api-contract';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
+import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 
 /** A day with no time zone, as YYYY-MM-DD. */
@@ -24,6 +26,10 @@ export function parseCalendarDate(date: CalendarDate): Date {
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
   return toCalendarDate(addDays(parseCalendarDate(date), dayCount));
+}
+
+export function getWeekday(date: CalendarDate): Weekday {
+  return getISODay(parseCalendarDate(date)) as Weekday;
 }
 
 export function toTimeOfDay(date: Date): TimeOfDay {

@@ -1,7 +1,6 @@
-import { DEFAULT_RADIUS_KM, type SkillLevel } from '@sidefoot/api-contract/constants';
-import { getISODay } from 'date-fns/getISODay';
+import { DEFAULT_RADIUS_KM, type SkillLevel, type Weekday } from '@sidefoot/api-contract/constants';
 
-import { addCalendarDays, parseCalendarDate, type CalendarDate } from './dates';
+import { addCalendarDays, getWeekday, type CalendarDate } from './dates';
 
 /** Inclusive calendar days at the venue. An undefined end is open. */
 export interface DateRange {
@@ -9,17 +8,24 @@ export interface DateRange {
   dateTo: CalendarDate | undefined;
 }
 
-export interface DiscoverFilters extends DateRange {
+/** The filters that a saved search keeps. */
+export interface SavedFilters {
   /** Empty for every level. */
   levels: SkillLevel[];
-  hasSpots: boolean;
+  /** Weekdays at the venue. Empty for every day. */
+  weekdays: Weekday[];
   radiusKm: number;
+}
+
+export interface DiscoverFilters extends DateRange, SavedFilters {
+  hasSpots: boolean;
 }
 
 export const ANY_DATE: DateRange = { dateFrom: undefined, dateTo: undefined };
 export const DEFAULT_FILTERS: DiscoverFilters = {
   ...ANY_DATE,
   levels: [],
+  weekdays: [],
   hasSpots: false,
   radiusKm: DEFAULT_RADIUS_KM,
 };
@@ -36,10 +42,11 @@ export function isDateInRange(
 }
 
 export function countActiveFilters(filters: DiscoverFilters): number {
-  const { levels, hasSpots, radiusKm } = filters;
+  const { levels, weekdays, hasSpots, radiusKm } = filters;
   return [
     hasDateRange(filters),
     levels.length > 0,
+    weekdays.length > 0,
     hasSpots,
     radiusKm !== DEFAULT_RADIUS_KM,
   ].filter(Boolean).length;
@@ -55,7 +62,7 @@ export function removePastDates({ dateFrom, dateTo }: DateRange, today: Calendar
 
 /** The coming Saturday and Sunday, or what remains of the current weekend. */
 export function getWeekendRange(today: CalendarDate): DateRange {
-  const daysUntilSunday = 7 - getISODay(parseCalendarDate(today));
+  const daysUntilSunday = 7 - getWeekday(today);
   return {
     dateFrom: addCalendarDays(today, Math.max(0, daysUntilSunday - 1)),
     dateTo: addCalendarDays(today, daysUntilSunday),

@@ -7,6 +7,7 @@ import { seedMemberships } from './membership';
 import { seedOrganizerActivity } from './organizing';
 import { createTestLogins } from './players';
 import { seedReports } from './reports';
+import { seedPlusTools } from './plusTools';
 
 /** Creates the demo data through the real services, dated relative to the context's clock. */
 export async function seedDemoData(context: DevContext): Promise<void> {
@@ -19,4 +20,5 @@ export async function seedDemoData(context: DevContext): Promise<void> {
   await seedOrganizerActivity(context, loginIds);
   await seedGroups(context, loginIds);
   await seedReports(context, loginIds);
+  await seedPlusTools(context, loginIds);
 }

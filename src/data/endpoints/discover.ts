@@ -4,7 +4,12 @@ import type { Match, MatchMap, Page } from '@sidefoot/api-contract';
 import type { ApiClient, QueryParameters } from '../api/ApiClient';
 
 function toQueryParameters(cityId: string, filters: DiscoverFilters): QueryParameters {
-  return { cityId, ...filters, levels: filters.levels.join(',') || undefined };
+  return {
+    cityId,
+    ...filters,
+    levels: filters.levels.join(',') || undefined,
+    weekdays: filters.weekdays.join(',') || undefined,
+  };
 }
 
 export function discoverMatches(

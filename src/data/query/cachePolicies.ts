@@ -19,6 +19,7 @@ export const CACHE_POLICIES: Record<string, CachePolicy> = {
   players: { staleTimeMs: 0, isPersisted: false },
   products: { staleTimeMs: 0, isPersisted: false },
   reports: { staleTimeMs: 0, isPersisted: false },
+  savedItems: { staleTimeMs: 0, isPersisted: true },
   search: { staleTimeMs: 0, isPersisted: false },
   settings: { staleTimeMs: 0, isPersisted: true },
   storedValues: { staleTimeMs: Infinity, isPersisted: false },

@@ -27,6 +27,14 @@ export const queryKeys = {
 
   allPlayers: ['players'],
   blockedPlayers: ['players', 'blocked'],
+  savedSearches: ['savedItems', 'searches'],
+  templates: ['savedItems', 'templates'],
+  allFavorites: ['matches', 'favorites'],
+  /** The response depends on the plan. */
+  favorites: (hasPlus: boolean) => ['matches', 'favorites', hasPlus],
+  attendance: (matchId: string) => ['matches', 'attendance', matchId],
+  insights: ['matches', 'insights'],
+
   player: (userId: string) => ['players', userId],
 
   allConversations: ['conversations'],

@@ -1,5 +1,6 @@
 import { ConversationScreen } from '@ui/features/chat';
 import { CityPickerScreen } from '@ui/features/cities';
+import { FavoritesScreen } from '@ui/features/favorites';
 import {
   CreateGroupScreen,
   EditGroupScreen,
@@ -9,8 +10,9 @@ import {
   NewPostScreen,
   PostScreen,
 } from '@ui/features/groups';
-import { MatchDetailScreen } from '@ui/features/matchDetail';
-import { CreateMatchScreen, EditMatchScreen } from '@ui/features/matchForm';
+import { InsightsScreen } from '@ui/features/insights';
+import { AttendanceScreen, MatchDetailScreen } from '@ui/features/matchDetail';
+import { CreateMatchScreen, EditMatchScreen, NewTemplateScreen } from '@ui/features/matchForm';
 import { NotificationsScreen } from '@ui/features/notifications';
 import { PhotoViewerScreen } from '@ui/features/photoViewer';
 import { PlayerProfileScreen } from '@ui/features/players';
@@ -18,6 +20,8 @@ import { MembershipScreen, useMembershipSync } from '@ui/features/membership';
 import { EditProfileScreen } from '@ui/features/profile';
 import { ReportedItemScreen, ReportQueueScreen, ReportScreen } from '@ui/features/reports';
 import { BlockedPlayersScreen, DeleteAccountScreen, SettingsScreen } from '@ui/features/settings';
+import { NewSavedSearchScreen, SavedSearchesScreen } from '@ui/features/savedSearches';
+import { TemplatesScreen } from '@ui/features/templates';
 import { NewVenueScreen, VenuePickerScreen, VenuePinScreen } from '@ui/features/venues';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -155,6 +159,42 @@ export function MainNavigator(): ReactNode {
         name="EditMatch"
         getComponent={() => EditMatchScreen}
         options={createModalOptions(t('matchForm.editTitle'))}
+      />
+
+      <Stack.Screen
+        name="SavedSearches"
+        getComponent={() => SavedSearchesScreen}
+        options={{ title: t('plusTools.tools.savedSearches.title') }}
+      />
+      <Stack.Screen
+        name="NewSavedSearch"
+        getComponent={() => NewSavedSearchScreen}
+        options={createModalOptions(t('savedSearches.create'))}
+      />
+      <Stack.Screen
+        name="Favorites"
+        getComponent={() => FavoritesScreen}
+        options={{ title: t('plusTools.tools.favorites.title') }}
+      />
+      <Stack.Screen
+        name="Templates"
+        getComponent={() => TemplatesScreen}
+        options={{ title: t('plusTools.tools.templates.title') }}
+      />
+      <Stack.Screen
+        name="NewTemplate"
+        getComponent={() => NewTemplateScreen}
+        options={createModalOptions(t('templates.create'))}
+      />
+      <Stack.Screen
+        name="Attendance"
+        getComponent={() => AttendanceScreen}
+        options={{ title: t('plusTools.tools.attendance.title') }}
+      />
+      <Stack.Screen
+        name="Insights"
+        getComponent={() => InsightsScreen}
+        options={{ title: t('plusTools.tools.insights.title') }}
       />
 
       <Stack.Screen

@@ -1,1 +1,2 @@
+export { AttendanceScreen } from './screens/AttendanceScreen';
 export { MatchDetailScreen } from './screens/MatchDetailScreen';

@@ -1,2 +1,3 @@
 export { CreateMatchScreen } from './screens/CreateMatchScreen';
 export { EditMatchScreen } from './screens/EditMatchScreen';
+export { NewTemplateScreen } from './screens/NewTemplateScreen';

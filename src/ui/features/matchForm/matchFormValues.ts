@@ -1,4 +1,5 @@
 import {
+  getWeekday,
   parseCalendarDate,
   splitLocalTime,
   type CalendarDate,
@@ -9,6 +10,8 @@ import type {
   EditMatchBody,
   Match,
   SkillLevel,
+  Template,
+  TemplateBody,
   Venue,
 } from '@sidefoot/api-contract';
 import { i18n } from '@ui/shared/i18n';
@@ -26,6 +29,8 @@ export interface MatchFormValues {
   autoConfirm: boolean;
   notes: string;
   feeNote: string;
+  /** Null for a match that does not repeat. */
+  repeatWeeks: number | null;
 }
 
 export const FORM_FIELDS_BY_REQUEST_FIELD = { venueId: 'venue', startLocal: 'time' } as const;
@@ -52,17 +57,34 @@ export function suggestTitle({
   });
 }
 
-export function toMatchBody(values: MatchFormValues): CreateMatchBody {
-  const { venue, date, time, title, ...fields } = values;
+/** The request fields that a match and a template have in common. */
+function getCommonFields(values: MatchFormValues): Omit<TemplateBody, 'weekday' | 'localTime'> {
+  const { durationMin, capacity, skillLevel, autoConfirm } = values;
   return {
-    ...fields,
-    title: title.trim() || suggestTitle(values),
-    venueId: venue.id,
-    startLocal: `${date}T${time}`,
+    title: values.title.trim() || suggestTitle(values),
+    venueId: values.venue.id,
+    durationMin,
+    capacity,
+    skillLevel,
+    autoConfirm,
+    notes: values.notes.trim(),
+    feeNote: values.feeNote.trim(),
   };
 }
 
-export function toFormValues(match: Match): MatchFormValues {
+export function toMatchBody(values: MatchFormValues): CreateMatchBody {
+  return {
+    ...getCommonFields(values),
+    startLocal: `${values.date}T${values.time}`,
+    repeatWeeks: values.repeatWeeks ?? undefined,
+  };
+}
+
+export function toTemplateBody(values: MatchFormValues): TemplateBody {
+  return { ...getCommonFields(values), weekday: getWeekday(values.date), localTime: values.time };
+}
+
+export function toFormValues(match: Match | (Template & { startLocal: string })): MatchFormValues {
   const { title, venue, durationMin, capacity, skillLevel, autoConfirm, notes } = match;
   return {
     title,
@@ -74,7 +96,17 @@ export function toFormValues(match: Match): MatchFormValues {
     autoConfirm,
     notes,
     feeNote: match.feeNote ?? '',
+    repeatWeeks: null,
   };
+}
+
+/** The form of the template's next match. */
+export function getTemplateValues(template: Template): MatchFormValues {
+  return toFormValues({ ...template, startLocal: `${template.nextDate}T${template.localTime}` });
+}
+
+export function hasSameTemplateBody(first: MatchFormValues, second: MatchFormValues): boolean {
+  return JSON.stringify(toTemplateBody(first)) === JSON.stringify(toTemplateBody(second));
 }
 
 /** Omits the unchanged fields, so that saving cannot undo an edit from another device. */

@@ -6,6 +6,7 @@ import {
   type CalendarDate,
   type TimeOfDay,
 } from '@domain/dates';
+import type { Weekday } from '@sidefoot/api-contract';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
@@ -30,6 +31,10 @@ interface Formatters {
   formatRelativeDay: (date: CalendarDate, today: CalendarDate) => string | undefined;
   /** "today at 7:00 PM" or "Sun, Jan 31 at 4:00 PM", in the device's time zone. */
   formatInstant: (instant: Date | string) => string;
+  /** "Sat, Sun", or "Every day" for an empty list. */
+  formatWeekdays: (weekdays: Weekday[]) => string;
+  /** "Saturdays at 10:00 AM". */
+  formatWeeklyTime: (weekday: Weekday, time: TimeOfDay) => string;
   /** "1.2 mi" or "25 km", as the device is set. */
   formatDistance: (distanceKm: number) => string;
 }
@@ -83,6 +88,11 @@ export function useFormatters(): Formatters {
         time: formatTime(deviceDate),
       });
     },
+    formatWeekdays: weekdays =>
+      weekdays.map(weekday => t(`common.shortWeekdays.${weekday}`)).join(', ') ||
+      t('common.everyDay'),
+    formatWeeklyTime: (weekday, time) =>
+      t('common.weeklyTime', { weekday: t(`common.weekdays.${weekday}`), time: formatTime(time) }),
     formatDistance(distanceKm) {
       const isMetric = deviceLocale.usesMetricSystem();
       const distance = isMetric ? distanceKm : distanceKm / KM_PER_MILE;

@@ -1,4 +1,4 @@
-import type { DiscoverFilters } from '@domain/discoverFilters';
+import type { DiscoverFilters, SavedFilters } from '@domain/discoverFilters';
 import type { AllowanceAction } from '@domain/membership';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -9,15 +9,16 @@ import type {
   Group,
   Match,
   ReportTarget,
+  Template,
+  Venue,
   VerifyBody,
 } from '@sidefoot/api-contract';
 import type { Coordinates } from '@sidefoot/api-contract/distance';
 
-/** The limit that led to Membership. After a purchase, the user returns to the screen that hit it. */
-export interface Upsell {
-  action: AllowanceAction;
-  matchTitle?: string;
-}
+import type { PlusTool } from '../membership/plusTools';
+
+/** The limit or the tool that led to Membership. After a purchase, the user returns to its screen. */
+export type Upsell = { action: AllowanceAction; matchTitle?: string } | { tool: PlusTool };
 
 /** What Report and Block act on. */
 export interface SafetySubject {
@@ -82,7 +83,16 @@ export type RootStackParamList = {
   PlayerProfile: { userId: string };
   Notifications: undefined;
   EditMatch: { match: Match };
-  CreateMatch: { city: City };
+  CreateMatch: { city: City; venue?: Venue; template?: Template };
+
+  // Plus tools
+  SavedSearches: undefined;
+  NewSavedSearch: { city: City; filters: SavedFilters };
+  Favorites: undefined;
+  Templates: undefined;
+  NewTemplate: undefined;
+  Attendance: { match: Match };
+  Insights: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

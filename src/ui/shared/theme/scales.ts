@@ -35,6 +35,8 @@ export const iconSizes = { small: 16, medium: 20, large: 24, illustration: 40 };
 
 export const avatarSizes = { small: 32, medium: 44, large: 72 };
 
+export const chartSizes = { barHeight: 124, ring: 104, ringStroke: 11 };
+
 export const opacities = { pressed: 0.65, disabled: 0.45, pitchLine: 0.12 };
 
 export const typography = {

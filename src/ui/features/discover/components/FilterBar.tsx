@@ -5,6 +5,7 @@ import { Chip } from '@ui/shared/components/Chip';
 import { Sheet } from '@ui/shared/components/Sheet';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { useFormatters } from '@ui/shared/hooks/useFormatters';
+import { LevelChoices } from '@ui/shared/search/LevelChoices';
 import { spacing } from '@ui/shared/theme';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,12 +14,11 @@ import { StyleSheet } from 'react-native';
 import type { DiscoverSearch } from '../hooks/useDiscoverSearch';
 import { ChipScroller } from './ChipScroller';
 import { FilterForm } from './FilterForm';
-import { LevelChoices } from './LevelChoices';
 
 export function FilterBar({ search }: { search: DiscoverSearch }): ReactNode {
   const { filters, updateFilters } = search;
   const { t } = useTranslation();
-  const { formatDistance } = useFormatters();
+  const { formatDistance, formatWeekdays } = useFormatters();
   const [openSheet, setOpenSheet] = useState<'filters' | 'levels'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const activeCount = countActiveFilters(filters);
@@ -33,6 +33,14 @@ export function FilterBar({ search }: { search: DiscoverSearch }): ReactNode {
           isSelected={activeCount > 0}
           onPress={() => setOpenSheet('filters')}
         />
+        {filters.weekdays.length > 0 && (
+          <Chip
+            trailingIcon="chevron-down"
+            label={formatWeekdays(filters.weekdays)}
+            isSelected
+            onPress={() => setOpenSheet('filters')}
+          />
+        )}
         <Chip
           trailingIcon="chevron-down"
           label={t('discover.filters.levelChip', {

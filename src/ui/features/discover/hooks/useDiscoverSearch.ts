@@ -48,7 +48,11 @@ export function useDiscoverSearch(): DiscoverSearch {
     stored.choice?.profileCityId === profileCityId ? stored.choice.city : profileCity,
   );
   const today = toCalendarDate(toZonedDate(useNow(), city.utcOffsetMinutes));
-  const filters = { ...stored.filters, ...removePastDates(stored.filters, today) };
+  const filters = {
+    ...DEFAULT_FILTERS,
+    ...stored.filters,
+    ...removePastDates(stored.filters, today),
+  };
 
   useEffect(() => {
     if (requestedSearch && !isLoading) {

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { IconButton } from '@ui/shared/components/IconButton';
 import { Column, Row } from '@ui/shared/components/Stack';
 import { TabScreen } from '@ui/shared/components/TabScreen';
 import { useNativeViews } from '@ui/shared/context/NativeViewsContext';
@@ -19,6 +21,7 @@ import { useDiscoverSearch } from '../hooks/useDiscoverSearch';
 
 export function DiscoverScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { MapView } = useNativeViews();
   const search = useDiscoverSearch();
   const [viewMode, setViewMode] = useState<ViewMode>('list');
@@ -35,6 +38,14 @@ export function DiscoverScreen(): ReactNode {
       title={t('discover.title')}
       actions={
         <>
+          <IconButton
+            icon="bookmark-plus-outline"
+            label={t('savedSearches.save')}
+            isBordered
+            onPress={() =>
+              navigation.navigate('NewSavedSearch', { city: search.city, filters: search.filters })
+            }
+          />
           <NotificationBell />
           <CreateMatchButton city={search.city} />
         </>

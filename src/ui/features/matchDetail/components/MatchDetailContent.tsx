@@ -13,6 +13,7 @@ import type { ScrollViewProps } from 'react-native';
 
 import { getActionState } from '../actionState';
 import { usePushPermissionPrompt } from '../hooks/usePushPermissionPrompt';
+import { AttendanceLink } from './AttendanceLink';
 import { MatchActionBar } from './MatchActionBar';
 import { MatchFactsCard } from './MatchFactsCard';
 import { MatchHeaderActions } from './MatchHeaderActions';
@@ -55,7 +56,9 @@ export function MatchDetailContent({
 }: MatchDetailContentProps): ReactNode {
   const { formatDate, formatTime } = useFormatters();
   const { date, time } = splitLocalTime(match.startLocal);
-  const actionState = getActionState(match, useCurrentUser().id, useNow());
+  const viewerId = useCurrentUser().id;
+  const actionState = getActionState(match, viewerId, useNow());
+  const hasAttendance = match.organizerId === viewerId && actionState !== 'cancelled';
   const canManage = actionState === 'organizer';
   usePushPermissionPrompt(match);
 
@@ -75,8 +78,11 @@ export function MatchDetailContent({
       >
         <OfflineBanner savedAtMs={savedAtMs} />
         <MatchFactsCard match={match} />
+        {/* From the start time on, attendance is the organizer's next task. */}
+        {hasAttendance && !canManage && <AttendanceLink match={match} />}
         <VenueCard match={match} />
         <Roster match={match} canManage={canManage} />
+        {canManage && <AttendanceLink match={match} />}
         <NotesCard notes={match.notes} />
       </HeroScrollView>
       <MatchActionBar match={match} state={actionState} />

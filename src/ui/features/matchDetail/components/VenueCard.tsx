@@ -8,6 +8,8 @@ import { Touchable } from '@ui/shared/components/Touchable';
 import { useShowError } from '@ui/shared/hooks/useShowError';
 import { MapThumbnail } from '@ui/shared/maps/MapThumbnail';
 import { sizes, spacing } from '@ui/shared/theme';
+import { FavoriteButton } from '@ui/shared/venues/FavoriteButton';
+import { useFavorites } from '@ui/shared/venues/useFavorites';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform, StyleSheet } from 'react-native';
@@ -20,6 +22,7 @@ function getDirectionsUrl({ address, cityName }: Venue): string {
 export function VenueCard({ match: { venue, feeNote } }: { match: Match }): ReactNode {
   const { t } = useTranslation();
   const showError = useShowError();
+  const favorites = useFavorites();
   return (
     <CardGroup>
       <Row gap="md" style={styles.venue}>
@@ -29,15 +32,18 @@ export function VenueCard({ match: { venue, feeNote } }: { match: Match }): Reac
           <AppText variant="caption" color="textSecondary" selectable>
             {venue.address}, {venue.cityName}
           </AppText>
-          <Touchable
-            style={styles.directions}
-            onPress={() => Linking.openURL(getDirectionsUrl(venue)).catch(showError)}
-          >
-            <Icon name="directions" color="primary" />
-            <AppText variant="tab" color="primary">
-              {t('matchDetail.directions')}
-            </AppText>
-          </Touchable>
+          <Row wraps style={styles.actions}>
+            <Touchable
+              style={styles.directions}
+              onPress={() => Linking.openURL(getDirectionsUrl(venue)).catch(showError)}
+            >
+              <Icon name="directions" color="primary" />
+              <AppText variant="tab" color="primary">
+                {t('matchDetail.directions')}
+              </AppText>
+            </Touchable>
+            <FavoriteButton venue={venue} favorites={favorites} isBordered />
+          </Row>
         </Column>
       </Row>
       {feeNote !== null && (
@@ -50,6 +56,7 @@ export function VenueCard({ match: { venue, feeNote } }: { match: Match }): Reac
 const styles = StyleSheet.create({
   venue: { padding: spacing.md },
   details: { paddingTop: spacing.xs, paddingLeft: spacing.xs },
+  actions: { justifyContent: 'space-between' },
   directions: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

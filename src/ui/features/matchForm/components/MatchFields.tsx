@@ -22,24 +22,29 @@ import type { ReactNode } from 'react';
 import { Controller, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useVenueCity } from '../hooks/useVenueCity';
 import { suggestTitle, type MatchFormValues } from '../matchFormValues';
 import { DurationField } from './DurationField';
 import { VenueField } from './VenueField';
 
 interface MatchFieldsProps {
   control: Control<MatchFormValues>;
+  /** Stands for the venue's city until a venue is chosen. */
   city: City;
+  /** More rows for the card of options. */
+  children?: ReactNode;
 }
 
 const titleRule = createLengthRule(MATCH_TITLE_LENGTH, { isOptional: true });
 
-export function MatchFields({ control, city }: MatchFieldsProps): ReactNode {
+export function MatchFields({ control, city, children }: MatchFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const cityNow = toZonedDate(useNow(), city.utcOffsetMinutes);
   const [venue, date, time, capacity] = useWatch({
     control,
     name: ['venue', 'date', 'time', 'capacity'],
   });
+  const venueCity = useVenueCity(venue, city);
+  const cityNow = toZonedDate(useNow(), venueCity.utcOffsetMinutes);
 
   return (
     <>
@@ -52,7 +57,7 @@ export function MatchFields({ control, city }: MatchFieldsProps): ReactNode {
         autoCapitalize="words"
         enterKeyHint="done"
       />
-      <VenueField control={control} city={city} />
+      <VenueField control={control} city={venueCity} />
       <FieldRow>
         <DateTimeField
           control={control}
@@ -102,6 +107,7 @@ export function MatchFields({ control, city }: MatchFieldsProps): ReactNode {
             />
           )}
         />
+        {children}
       </CardGroup>
       <TextField
         control={control}

@@ -32,7 +32,24 @@ function PlanHeadline({ plan }: { plan: Plan }): ReactNode {
   );
 }
 
-/** Names the limit that led here, or else the plan. */
+function LockNotice({ title, message }: { title: string; message: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row accessible gap="md" style={styles.limit}>
+      <Icon name="lock-outline" size="large" color="warning" />
+      <Column isFlexible>
+        <AppText variant="bodyStrong" color="warning">
+          {title}
+        </AppText>
+        <AppText variant="caption" color="warning">
+          {message}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}
+
+/** Names the limit or the tool that led here, or else the plan. */
 export function MembershipHero({
   membership,
   upsell,
@@ -43,27 +60,30 @@ export function MembershipHero({
   const { t } = useTranslation();
   const { billing } = useServices();
   const { formatInstant } = useFormatters();
-  const styles = useStyles();
-  if (!upsell || getAllowance(membership, upsell.action).remainingCount > 0) {
+  if (!upsell || membership.plan === 'paid') {
+    return <PlanHeadline plan={membership.plan} />;
+  }
+  if ('tool' in upsell) {
+    return (
+      <LockNotice
+        title={t('plusTools.upsellTitle', { tool: t(`plusTools.tools.${upsell.tool}.noun`) })}
+        message={t(`plusTools.tools.${upsell.tool}.summary`)}
+      />
+    );
+  }
+  if (getAllowance(membership, upsell.action).remainingCount > 0) {
     return <PlanHeadline plan={membership.plan} />;
   }
   const { action, matchTitle = '' } = upsell;
   const messageKey = billing.isAvailable ? (`${action}.message` as const) : 'messageWithoutStore';
   return (
-    <Row accessible gap="md" style={styles.limit}>
-      <Icon name="lock-outline" size="large" color="warning" />
-      <Column isFlexible>
-        <AppText variant="bodyStrong" color="warning">
-          {t(`membership.limits.${action}.title`, { limit: FREE_JOINS_PER_MONTH })}
-        </AppText>
-        <AppText variant="caption" color="warning">
-          {t(`membership.limits.${messageKey}`, {
-            matchTitle,
-            time: formatInstant(membership.resetsAt),
-          })}
-        </AppText>
-      </Column>
-    </Row>
+    <LockNotice
+      title={t(`membership.limits.${action}.title`, { limit: FREE_JOINS_PER_MONTH })}
+      message={t(`membership.limits.${messageKey}`, {
+        matchTitle,
+        time: formatInstant(membership.resetsAt),
+      })}
+    />
   );
 }
 

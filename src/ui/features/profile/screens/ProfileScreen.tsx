@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MembershipCard } from '../components/MembershipCard';
+import { PlusToolsSection } from '../components/PlusToolsSection';
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
@@ -33,6 +34,7 @@ export function ProfileScreen(): ReactNode {
         <OfflineBanner />
         <PlayerCard player={user} />
         <MembershipCard />
+        <PlusToolsSection />
 
         <CardGroup>
           {user.role === 'staff' && (

@@ -10,7 +10,7 @@ import { OfflineBanner } from '@ui/shared/components/OfflineBanner';
 import { PagedList } from '@ui/shared/components/PagedList';
 import { QueryContent } from '@ui/shared/components/QueryContent';
 import { RowListSkeleton } from '@ui/shared/components/Skeleton';
-import { Column } from '@ui/shared/components/Stack';
+import { Column, Row } from '@ui/shared/components/Stack';
 import { Toolbar } from '@ui/shared/components/Toolbar';
 import { useServices } from '@ui/shared/context/ServicesContext';
 import { CityButton } from '@ui/shared/forms/CityButton';
@@ -18,8 +18,14 @@ import { SearchInput } from '@ui/shared/forms/SearchInput';
 import { usePagedQuery } from '@ui/shared/hooks/usePagedQuery';
 import { sendPickedVenue } from '@ui/shared/navigation/pickers';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
+import { spacing } from '@ui/shared/theme';
+import { FavoriteButton } from '@ui/shared/venues/FavoriteButton';
+import { useFavorites } from '@ui/shared/venues/useFavorites';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { orderFavoritesFirst } from '../orderVenues';
 
 export function VenuePickerScreen({ navigation, route }: ScreenProps<'VenuePicker'>): ReactNode {
   const { pickerId } = route.params;
@@ -32,6 +38,8 @@ export function VenuePickerScreen({ navigation, route }: ScreenProps<'VenuePicke
     fetchPage: cursor => searchVenues(api, city.id, searchText, cursor),
     keepsPreviousItems: true,
   });
+  const favorites = useFavorites();
+  const venues = orderFavoritesFirst(query.data ?? [], favorites.venues, { city, searchText });
 
   function selectVenue(venue: Venue): void {
     sendPickedVenue(pickerId, venue);
@@ -51,7 +59,7 @@ export function VenuePickerScreen({ navigation, route }: ScreenProps<'VenuePicke
       </Toolbar>
       <Column isFlexible>
         <QueryContent query={query} skeleton={<RowListSkeleton />}>
-          {venues => (
+          {() => (
             <PagedList
               query={query}
               data={venues}
@@ -65,12 +73,17 @@ export function VenuePickerScreen({ navigation, route }: ScreenProps<'VenuePicke
               }
               renderItem={({ item: venue, index }) => (
                 <CardSegment isFirst={index === 0} isLast={index === venues.length - 1}>
-                  <ListRow
-                    icon="soccer-field"
-                    title={venue.name}
-                    subtitle={`${venue.address} · ${venue.cityName}`}
-                    onPress={() => selectVenue(venue)}
-                  />
+                  <Row gap="xxs" style={styles.row}>
+                    <Column isFlexible>
+                      <ListRow
+                        icon="soccer-field"
+                        title={venue.name}
+                        subtitle={`${venue.address} · ${venue.cityName}`}
+                        onPress={() => selectVenue(venue)}
+                      />
+                    </Column>
+                    <FavoriteButton venue={venue} favorites={favorites} />
+                  </Row>
                 </CardSegment>
               )}
             />
@@ -91,3 +104,5 @@ export function VenuePickerScreen({ navigation, route }: ScreenProps<'VenuePicke
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingRight: spacing.xs } });

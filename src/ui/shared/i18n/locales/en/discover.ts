@@ -22,6 +22,8 @@ export const discover = {
     dateFromPlaceholder: 'First day',
     dateTo: 'To',
     dateToPlaceholder: 'Last day',
+    weekdays: 'Days of the week',
+    allWeekdays: 'All',
     levels: 'Level',
     anyLevel: 'Any level',
     radius: 'Distance from the center of {{city}}',

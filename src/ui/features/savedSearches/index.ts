@@ -1,0 +1,2 @@
+export { NewSavedSearchScreen } from './screens/NewSavedSearchScreen';
+export { SavedSearchesScreen } from './screens/SavedSearchesScreen';
