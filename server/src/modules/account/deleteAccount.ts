@@ -5,12 +5,15 @@ import { runTransaction } from '../../database/transaction';
 import { ApiError } from '../../http/ApiError';
 import { deleteCredentials } from '../auth/deleteCredentials';
 import { deleteChatData } from '../conversations/deleteChatData';
+import { deleteFavoritesOfUser } from '../favorites/service';
 import { deleteGroupData } from '../groups/deleteGroupData';
 import { deleteMatchData } from '../matches/deleteMatchData';
 import { deleteAttachments } from '../media/service';
 import { deleteUsageCounters } from '../membership/repository';
 import { deleteNotificationData } from '../notifications/deleteNotificationData';
 import { eraseReportedName } from '../reports/repository';
+import { deleteSavedSearchesOfUser } from '../savedSearches/service';
+import { deleteTemplatesOfUser } from '../templates/service';
 import { anonymizeUser } from '../users/accountStatus';
 import { lockUser } from '../users/service';
 
@@ -33,6 +36,9 @@ export async function deleteAccount(
     await deleteChatData(transaction, userId, options);
     await deleteAttachments(transaction, { ownerId: userId });
     await eraseReportedName(transaction, userId);
+    await deleteSavedSearchesOfUser(transaction, userId);
+    await deleteFavoritesOfUser(transaction, userId);
+    await deleteTemplatesOfUser(transaction, userId);
     await deleteUsageCounters(transaction, userId);
     await deleteNotificationData(transaction, userId);
     await deleteCredentials(transaction, user);
