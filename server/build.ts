@@ -6,7 +6,12 @@ import packageJson from './package.json' with { type: 'json' };
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/index.ts', 'src/migrate.ts', 'src/staff.ts'],
+  entryPoints: [
+    'src/index.ts',
+    'src/migrate.ts',
+    'src/staffCommand.ts',
+    'src/deleteAccountCommand.ts',
+  ],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,

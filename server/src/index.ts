@@ -1,27 +1,9 @@
-import { APPLE_ROOT_CERTIFICATE } from './adapters/appleRootCertificate';
-import { createApnsPushSender } from './adapters/apns/createApnsPushSender';
-import { createSmtpMailer } from './adapters/mailer';
-import { parseConfig } from './config';
-import { connectDatabase } from './database/connection';
-import { assertDatabaseMigrated } from './database/migrator';
-import { createLogger } from './logger';
+import { createProductionContext } from './productionContext';
 import { serveUntilSignal } from './serve';
 import { buildServer } from './server';
 import { runEntryPoint } from './startup';
-import { systemClock } from './time/clock';
 
 await runEntryPoint(async () => {
-  const config = parseConfig(process.env);
-  const logger = createLogger(config.LOG_LEVEL);
-  const context = {
-    config,
-    logger,
-    database: await connectDatabase(config.DATABASE_URL, logger),
-    clock: systemClock,
-    appStoreRootCertificate: APPLE_ROOT_CERTIFICATE,
-    mailer: createSmtpMailer(config),
-    pushSender: createApnsPushSender(config, logger),
-  };
-  await assertDatabaseMigrated(context);
+  const context = await createProductionContext();
   await serveUntilSignal(await buildServer(context), context);
 });

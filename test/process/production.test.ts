@@ -6,6 +6,7 @@ import { addDays, format } from 'date-fns';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 
 import { createTemporaryDatabase, dropDatabase } from '../../dev/server/databaseAdmin';
+import { getDevEnvironment } from '../../dev/server/environment';
 import { startProductionServer, type ProductionServer } from '../../dev/server/productionServer';
 import { startSmtpServer } from './smtpServer';
 
@@ -128,4 +129,20 @@ it('exits the staff command with 1 for an unknown email address', async () => {
     code: 1,
     stderr: expect.stringContaining('nobody@example.com'),
   });
+});
+
+it('deletes an account with the account:delete command', async () => {
+  const server = await startServer();
+  const [city] = (await server.sendRequest('GET /cities?q=lisboa')).body.items;
+  const user = await signUp(server, 'leaving@example.com', city.id);
+
+  await promisify(execFile)(
+    'npm',
+    ['run', '--silent', 'account:delete', '--', 'leaving@example.com', '--keep-text'],
+    {
+      env: { ...getDevEnvironment(), DATABASE_URL: databaseUrl, SMTP_URL: smtpServer.url },
+    },
+  );
+
+  expect((await server.sendRequest('GET /me', user)).status).toBe(401);
 });

@@ -13,11 +13,15 @@ async function openQueue(page) {
   await pressButton(page, /^Reports/);
 }
 
-async function openPlayer(page) {
+async function openDirectChat(page) {
   await signInAs(page, 'player');
   await openTab(page, 'Inbox');
   await page.getByRole('tab', { name: /^Direct/ }).click();
   await pressButton(page, /^Maya R\./);
+}
+
+async function openPlayer(page) {
+  await openDirectChat(page);
   await pressButton(page, 'Chat options');
   await pressButton(page, 'View profile');
 }
@@ -60,6 +64,18 @@ export const scenes = {
     await openPlayer(page);
     await pressButton(page, 'Report player');
     await page.getByRole('radio', { name: /^Harassment/ }).click();
+  },
+
+  termsPage: page => page.goto('/api/terms'),
+  privacyPage: page => page.goto('/api/privacy'),
+  deletionPage: page => page.goto('/api/delete-account'),
+
+  async messageActions(page) {
+    await openDirectChat(page);
+    await page
+      .getByText(/^It’s full/)
+      .last()
+      .click({ delay: 800 });
   },
 
   queue: openQueue,

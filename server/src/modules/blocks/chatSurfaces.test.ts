@@ -5,7 +5,6 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import {
   context,
-  createTestBlock,
   createTestMatch,
   createTestMatchChat,
   createTestUpload,

@@ -41,6 +41,18 @@ it('signs in as soon as a pasted code with a space is complete', async () => {
   expect(await screen.findByRole('heading', { name: 'Discover' })).toBeOnTheScreen();
 });
 
+it('tells a suspended user why they cannot sign in', async () => {
+  const user = await server.createTestUser();
+  await server.suspendTestUser(user.id);
+  await renderApp();
+
+  await fillField('Code', await requestCode(user.email));
+
+  expect(
+    await screen.findByText(/suspended for breaking the community standards/),
+  ).toBeOnTheScreen();
+});
+
 it('shows an error for a wrong code', async () => {
   await renderApp();
   const code = await requestCode(await server.generateEmail());

@@ -46,6 +46,20 @@ it('blocks the reported player when the switch is on', async () => {
   expect(await screen.findByText('You blocked this player.')).toBeOnTheScreen();
 });
 
+it('closes a direct conversation after a report that blocks the other member', async () => {
+  const { conversationId, sender, recipient } = await server.createTestDirectChat();
+  await server.sendTestMessage(sender.id, conversationId, { body: 'Insult' });
+  await renderApp({ user: recipient });
+  openScreen('Conversation', { conversationId });
+  fireEvent(await screen.findByText('Insult'), 'longPress');
+  await pressDialogButton('Report message');
+  fireEvent(await screen.findByLabelText('Also block Sender'), 'valueChange', true);
+
+  await sendReport();
+
+  expect(await screen.findByRole('heading', { name: 'Discover' })).toBeOnTheScreen();
+});
+
 it('reports a post with its reason and note', async () => {
   const { groupId, owner, member } = await server.createTestGroup();
   const post = await server.createTestPost(owner.id, groupId);

@@ -15,6 +15,7 @@ export const safety = {
     confirm: 'Unblock',
     done: 'You unblocked {{name}}',
   },
+  suspension: { title: 'You can’t sign in', openTerms: 'Read the standards' },
   reportActions: {
     user: 'Report player',
     message: 'Report message',
