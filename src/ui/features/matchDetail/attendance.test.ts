@@ -62,3 +62,13 @@ it('reverts a mark that the server rejects', async () => {
   await screen.findByText('This is part of Sidefoot Plus.');
   expect(await screen.findByText('0 of 2 marked')).toBeOnTheScreen();
 });
+
+it('describes attendance to a free organizer', async () => {
+  const match = await server.createTestMatch();
+  await renderApp({ user: { id: match.organizerId } });
+  openScreen('MatchDetail', { matchId: match.id });
+
+  await pressButton('Attendance');
+
+  expect(await screen.findByText('Know who showed up')).toBeOnTheScreen();
+});

@@ -50,6 +50,19 @@ it('shows the dates of a series before submitting', async () => {
   expect(await screen.findAllByText(/^Fri, Jan (15|22|29)$/)).toHaveLength(3);
 });
 
+it('asks before a template replaces typed input', async () => {
+  const user = await server.createPaidTestUser();
+  await server.createTestTemplate(user.id, { title: 'Sunday Sevens' });
+  await openCreateForm(user);
+  await fillField('Title', 'Typed Title');
+
+  await pressButton('Start from a template');
+  await pressButton('Sunday Sevens');
+  await pressButton('Use template');
+
+  expect(await screen.findByDisplayValue('Sunday Sevens')).toBeOnTheScreen();
+});
+
 it('saves the Create form as a template', async () => {
   const user = await server.createPaidTestUser();
   await openCreateForm(user);

@@ -100,7 +100,7 @@ export function CreateMatchScreen({ navigation, route }: ScreenProps<'CreateMatc
             isSubmitting={isSubmitting}
             onSubmit={submitForm}
           >
-            {hasPlus && <TemplatePicker onSelect={applyTemplate} />}
+            {hasPlus && <TemplatePicker hasUnsavedInput={isDirty} onSelect={applyTemplate} />}
             <MatchFields control={form.control} city={city}>
               <RepeatField control={form.control} />
               <SaveTemplateRow form={form} template={template} onSaved={setTemplate} />
