@@ -1,10 +1,8 @@
 import { fetchSuspendedPlayers, liftSuspension } from '@data/endpoints/reports';
 import { queryKeys } from '@data/query/queryKeys';
-import { Button } from '@ui/shared/components/Button';
 import { EmptyState } from '@ui/shared/components/EmptyState';
-import { ListRow } from '@ui/shared/components/ListRow';
 import { PagedRowList } from '@ui/shared/components/PagedRowList';
-import { ProfileAvatarButton } from '@ui/shared/components/ProfileAvatarButton';
+import { PlayerActionRow } from '@ui/shared/components/PlayerActionRow';
 import { useServices } from '@ui/shared/context/ServicesContext';
 import { useApiMutation } from '@ui/shared/hooks/useApiMutation';
 import { usePagedQuery } from '@ui/shared/hooks/usePagedQuery';
@@ -35,22 +33,13 @@ export function SuspendedPlayerList(): ReactNode {
         />
       }
       renderRow={player => (
-        <ListRow
-          leading={<ProfileAvatarButton player={player} />}
-          title={player.displayName}
-          trailing={
-            <Button
-              variant="secondary"
-              isCompact
-              label={t('reports.lift')}
-              accessibilityLabel={t('reports.liftLabel', { name: player.displayName })}
-              isLoading={liftMutation.isPending && liftMutation.variables === player.userId}
-              requiresNetwork
-              onPress={() =>
-                confirmDecision('lift', player, () => liftMutation.mutate(player.userId))
-              }
-            />
-          }
+        <PlayerActionRow
+          player={player}
+          label={t('reports.lift')}
+          accessibilityLabel={t('reports.liftLabel', { name: player.displayName })}
+          isLoading={liftMutation.isPending && liftMutation.variables === player.userId}
+
+          onPress={() => confirmDecision('lift', player, () => liftMutation.mutate(player.userId))}
         />
       )}
     />

@@ -1,11 +1,9 @@
 import { fetchBlockedPlayers } from '@data/endpoints/blocks';
 import { queryKeys } from '@data/query/queryKeys';
-import { Button } from '@ui/shared/components/Button';
 import { EmptyState } from '@ui/shared/components/EmptyState';
-import { ListRow } from '@ui/shared/components/ListRow';
 import { OfflineBanner } from '@ui/shared/components/OfflineBanner';
 import { PagedRowList } from '@ui/shared/components/PagedRowList';
-import { ProfileAvatarButton } from '@ui/shared/components/ProfileAvatarButton';
+import { PlayerActionRow } from '@ui/shared/components/PlayerActionRow';
 import { useServices } from '@ui/shared/context/ServicesContext';
 import { usePagedQuery } from '@ui/shared/hooks/usePagedQuery';
 import { useBlockActions } from '@ui/shared/safety/useBlockActions';
@@ -35,20 +33,13 @@ export function BlockedPlayersScreen(): ReactNode {
           />
         }
         renderRow={player => (
-          <ListRow
-            leading={<ProfileAvatarButton player={player} />}
-            title={player.displayName}
-            trailing={
-              <Button
-                variant="secondary"
-                isCompact
-                label={t('safety.unblock.confirm')}
-                accessibilityLabel={t('safety.unblock.action', { name: player.displayName })}
-                isLoading={pendingUserId === player.userId}
-                requiresNetwork
-                onPress={() => confirmBlockChange({ action: 'unblock', player })}
-              />
-            }
+          <PlayerActionRow
+            player={player}
+            label={t('safety.unblock.confirm')}
+            accessibilityLabel={t('safety.unblock.action', { name: player.displayName })}
+            isLoading={pendingUserId === player.userId}
+
+            onPress={() => confirmBlockChange({ action: 'unblock', player })}
           />
         )}
       />
