@@ -5,6 +5,7 @@ import { runTransaction, type TransactionContext } from '../../database/transact
 import { ApiError } from '../../http/ApiError';
 import { createPage, numberCursorSchema, parsePageRequest } from '../../http/paging';
 import { deleteAttachments, toAttachment } from '../media/service';
+import { withdrawPushes } from '../notifications/service';
 import { lockActiveUser } from '../users/service';
 import { assertCanWrite, getMemberAccess } from './members';
 import {
@@ -66,7 +67,7 @@ async function changeVisibility(
   transaction: TransactionContext,
   messageId: string,
   changes: Partial<Pick<MessageRow, 'hidden' | 'isDeleted' | 'body'>>,
-): Promise<void> {
+): Promise<MessageRow | undefined> {
   const message = await updateMessage(transaction, messageId, changes);
   if (message) {
     const { conversationId, authorId, hidden, isDeleted } = message;
@@ -78,15 +79,19 @@ async function changeVisibility(
       hidden: hidden || isDeleted,
     });
   }
+  return message;
 }
 
 /** For moderation. */
-export function setMessageHidden(
+export async function setMessageHidden(
   transaction: TransactionContext,
   messageId: string,
   hidden: boolean,
 ): Promise<void> {
-  return changeVisibility(transaction, messageId, { hidden });
+  const message = await changeVisibility(transaction, messageId, { hidden });
+  if (message && hidden) {
+    await withdrawPushes(transaction, message.authorId, message.conversationId);
+  }
 }
 
 export async function deleteMessage(

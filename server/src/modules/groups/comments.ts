@@ -29,7 +29,7 @@ function toComment(row: CommentRow): Comment {
   return { ...row, createdAt: row.createdAt.toISOString() };
 }
 
-export async function getComment(
+async function getComment(
   context: ServiceContext,
   viewerId: string,
   commentId: string,

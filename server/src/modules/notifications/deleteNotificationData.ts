@@ -11,6 +11,6 @@ export async function deleteNotificationData(
 ): Promise<void> {
   await deleteNotificationsOfUser(transaction, userId);
   await deleteNotificationPrefs(transaction, userId);
-  await deletePushesOfActor(transaction, userId);
+  await deletePushesOfActor(transaction, { actorId: userId });
   await removeJobsByKeyPattern(transaction, `retryPush:%${userId}%`);
 }

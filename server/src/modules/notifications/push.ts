@@ -5,11 +5,11 @@ import { addSeconds } from 'date-fns/addSeconds';
 
 import type { ServiceContext } from '../../context';
 import { publishEvents } from '../../database/events';
-import { enqueueJob, type JobPayloads } from '../../database/jobQueue';
+import { enqueueJob, removeJobsByKeyPattern, type JobPayloads } from '../../database/jobQueue';
 import { findUser } from '../users/service';
 import { renderBody, type NotificationContent } from './content';
 import { deleteDeviceToken, findRecipientDevices, type DeviceRow } from './deviceRepository';
-import { upsertQueuedPush } from './pushQueueRepository';
+import { deletePushesOfActor, upsertQueuedPush } from './pushQueueRepository';
 
 const MAX_ATTEMPTS = 6;
 const INITIAL_BACKOFF_SECONDS = 10;
@@ -49,8 +49,8 @@ async function scheduleRetry(
     { ...attempt, userId, sessionId, attemptNumber: attempt.attemptNumber + 1 },
     {
       runAt: addSeconds(context.clock.now(), delaySeconds),
-      // deleteNotificationData finds the job by the user ids in this key.
-      jobKey: `retryPush:${userId}:${attempt.actorId}:${randomUUID()}`,
+      // deleteNotificationData and withdrawPushes find the job by the ids in this key.
+      jobKey: `retryPush:${userId}:${attempt.actorId}:${attempt.message.id}:${randomUUID()}`,
     },
   );
 }
@@ -142,4 +142,14 @@ export async function retryPush(
   if (device) {
     await pushToDevice(context, device, attempt);
   }
+}
+
+/** Discards the actor's undelivered pushes that have this collapseId. */
+export async function withdrawPushes(
+  context: ServiceContext,
+  actorId: string,
+  collapseId: string,
+): Promise<void> {
+  await deletePushesOfActor(context, { actorId, messageId: collapseId });
+  await removeJobsByKeyPattern(context, `retryPush:%:${actorId}:${collapseId}:%`);
 }

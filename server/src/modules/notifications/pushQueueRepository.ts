@@ -54,7 +54,10 @@ export async function deleteQueuedPushes(
 
 export async function deletePushesOfActor(
   { database }: DatabaseContext,
-  actorId: string,
+  filter: { actorId: string; messageId?: string },
 ): Promise<void> {
-  await database.deleteFrom('queuedPushes').where('actorId', '=', actorId).execute();
+  await database
+    .deleteFrom('queuedPushes')
+    .where(eb => eb.and(filter))
+    .execute();
 }

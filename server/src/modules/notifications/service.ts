@@ -21,7 +21,7 @@ import {
 
 export type { BodyPart } from './content';
 export { getNotificationPrefs, saveNotificationPrefs } from './prefsRepository';
-export { pushToUsers } from './push';
+export { pushToUsers, withdrawPushes } from './push';
 export { markNotificationsRead, type NewNotification } from './repository';
 
 /** Stores a notification for each user and enqueues its delivery. A rollback discards both. */

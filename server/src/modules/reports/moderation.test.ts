@@ -16,7 +16,9 @@ import {
   createTestUsers,
   findSignInCode,
   getTestReportedItem,
+  registerTestDevice,
   resolveTestReports,
+  runDueJobs,
   sendRequest,
   sendTestMessage,
   setServerTime,
@@ -104,6 +106,19 @@ describe('a resolution', () => {
     await resolveTestReports(post.id, 'hide');
 
     expect(await isPostVisible(post.id)).toBe(false);
+  });
+
+  it('withdraws the queued push of a hidden message', async () => {
+    const { conversationId, sender, recipient } = await createTestMatchChat();
+    const { headers } = await registerTestDevice(recipient.id, 'android');
+    const message = await sendTestMessage(sender.id, conversationId);
+    setServerTime(addMinutes(context.clock.now(), 1));
+    await runDueJobs();
+    await createTestReport(recipient.id, { targetType: 'message', targetId: message.id });
+
+    await resolveTestReports(message.id, 'hide');
+
+    expect((await sendRequest('POST /me/device/poll', { headers })).body.items).toEqual([]);
   });
 
   it('restores an auto-hidden item on dismiss', async () => {
