@@ -1,3 +1,4 @@
+import { IDENTITY_PROVIDERS } from '@sidefoot/api-contract';
 import { z } from 'zod';
 
 import { runTransaction } from '../../server/src/database/transaction';
@@ -12,6 +13,8 @@ const testLoginBodySchema = z.object({
   email: z.enum(Object.values(TEST_LOGINS).map(login => login.email)),
 });
 
+const identityBodySchema = z.object({ provider: z.enum(IDENTITY_PROVIDERS), email: z.email() });
+
 export function registerDevSignInRoutes(server: ApiServer, context: DevContext): void {
   const config = { isPublic: true, isRateLimitExempt: true };
 
@@ -24,6 +27,17 @@ export function registerDevSignInRoutes(server: ApiServer, context: DevContext):
     }
     return runTransaction(context, transaction => startSession(transaction, user.id));
   });
+
+  server.post(
+    '/dev/identity-credentials',
+    { config, schema: { body: identityBodySchema } },
+    ({ body: { provider, email } }) =>
+      context.devIdentityProvider.issueCredentials(
+        provider,
+        { sub: email, email },
+        context.clock.now(),
+      ),
+  );
 
   server.get('/dev/sign-in-code', { config }, () => ({
     code: context.mailer.findLatestSignInCode() ?? null,

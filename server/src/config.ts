@@ -1,5 +1,6 @@
 import { createPrivateKey } from 'node:crypto';
 
+import type { Logger } from 'pino';
 import { z } from 'zod';
 
 import { StartupError } from './startup';
@@ -43,6 +44,11 @@ const configSchema = databaseConfigSchema.extend({
   APNS_KEY_ID: z.string().optional(),
   APNS_PRIVATE_KEY: es256PrivateKey.optional(),
   APNS_TOPIC: z.string().optional(),
+  APPLE_CLIENT_ID: z.string().optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_PRIVATE_KEY: es256PrivateKey.optional(),
+  GOOGLE_CLIENT_IDS: commaSeparatedList.optional(),
   IOS_APP_IDS: commaSeparatedList.default([]),
   ANDROID_CERT_FINGERPRINTS: commaSeparatedList.default([]),
 });
@@ -77,4 +83,24 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
 /** For commands that need only the database. */
 export function parseDatabaseUrl(environment: NodeJS.ProcessEnv): string {
   return parseEnvironment(databaseConfigSchema, environment).DATABASE_URL;
+}
+
+/** Reads an optional integration's variables. Returns null when none is set, and throws a StartupError when only some are. */
+export function readVariableGroup<Name extends keyof Config>(
+  config: Config,
+  logger: Logger,
+  integrationName: string,
+  names: readonly Name[],
+): Required<Pick<Config, Name>> | null {
+  const missingNames = names.filter(name => config[name] === undefined);
+  if (missingNames.length === names.length) {
+    logger.info(`${integrationName} is off because these are not set: ${names.join(', ')}`);
+    return null;
+  }
+  if (missingNames.length > 0) {
+    throw new StartupError(
+      `${integrationName} is partly configured. Also set ${missingNames.join(', ')}.`,
+    );
+  }
+  return config as Required<Pick<Config, Name>>;
 }

@@ -1,6 +1,7 @@
 import type { Kysely } from 'kysely';
 import type { Logger } from 'pino';
 
+import type { IdentityProviders } from './adapters/identity/identityProviders';
 import type { Mailer } from './adapters/mailer';
 import type { PushSender } from './adapters/pushSender';
 import type { Config } from './config';
@@ -19,6 +20,7 @@ export interface ServiceContext extends DatabaseContext {
   clock: Clock;
   /** The only root under which a store transaction is trusted. */
   appStoreRootCertificate: Buffer;
+  identityProviders: IdentityProviders;
   mailer: Mailer;
   /** Null when APNs is not configured. */
   pushSender: PushSender | null;

@@ -1,5 +1,6 @@
 import { APPLE_ROOT_CERTIFICATE } from './adapters/appleRootCertificate';
 import { createApnsPushSender } from './adapters/apns/createApnsPushSender';
+import { createIdentityProviders } from './adapters/identity/identityProviders';
 import { createSmtpMailer } from './adapters/mailer';
 import { parseConfig } from './config';
 import type { ServiceContext } from './context';
@@ -18,6 +19,7 @@ export async function createProductionContext(): Promise<ServiceContext> {
     database: await connectDatabase(config.DATABASE_URL, logger),
     clock: systemClock,
     appStoreRootCertificate: APPLE_ROOT_CERTIFICATE,
+    identityProviders: createIdentityProviders(config, logger),
     mailer: createSmtpMailer(config),
     pushSender: createApnsPushSender(config, logger),
   };

@@ -6,6 +6,7 @@ import { Logger, parseCronItems, run, type Runner, type TaskList } from 'graphil
 import type { ServiceContext } from './context';
 import { unlockAbandonedJobs, type JobHandlers, type JobName } from './database/jobQueue';
 import { deleteExpiredIdempotencyKeys } from './http/idempotency';
+import { revokeAppleToken } from './modules/auth/appleAuthorization';
 import { deleteExpiredCredentials } from './modules/auth/jobs';
 import { pushUnreadMessages } from './modules/conversations/jobs';
 import { publishMatchCompletion, sendMatchReminder } from './modules/matches/jobs';
@@ -33,6 +34,7 @@ export const JOB_HANDLERS: JobHandlers = {
   removeAttachmentFiles,
   retryPush,
   sendMatchAlerts,
+  revokeAppleToken,
   sendMatchReminder,
   unlockAbandonedJobs,
 };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { calendarDateSchema } from './common';
-import { MAX_EMAIL_LENGTH, MIN_BIRTH_DATE } from './constants';
+import { IDENTITY_PROVIDERS, MAX_EMAIL_LENGTH, MIN_BIRTH_DATE } from './constants';
 import { userSchema } from './users';
 
 const INVALID_EMAIL_MESSAGE = 'Enter a valid email address.';
@@ -20,7 +20,8 @@ const birthDateSchema = calendarDateSchema.refine(
 
 export const requestCodeBodySchema = z.object({ email: emailSchema });
 
-export const verifyBodySchema = z.object({
+const codeVerifyBodySchema = z.object({
+  provider: z.literal('email').optional(),
   email: emailSchema,
   code: z
     .string()
@@ -29,7 +30,35 @@ export const verifyBodySchema = z.object({
     .overwrite(code => code.replace(/[\s-]/g, '')),
   birthDate: birthDateSchema.optional(),
 });
+export type CodeVerifyBody = z.infer<typeof codeVerifyBodySchema>;
+
+const identityCredentialsSchema = z.object({
+  provider: z.enum(IDENTITY_PROVIDERS),
+  idToken: z.string().max(8192),
+  // Apple requires both. The nonce is the raw value, whose hash is in the token.
+  nonce: z.string().max(200).optional(),
+  authorizationCode: z.string().max(1000).optional(),
+});
+export type IdentityCredentials = z.infer<typeof identityCredentialsSchema>;
+
+const identityVerifyBodySchema = identityCredentialsSchema.extend({
+  birthDate: birthDateSchema.optional(),
+  // The answer to email_code_required.
+  email: emailSchema.optional(),
+  code: codeVerifyBodySchema.shape.code.optional(),
+});
+export type IdentityVerifyBody = z.infer<typeof identityVerifyBodySchema>;
+
+export const verifyBodySchema = z.discriminatedUnion('provider', [
+  codeVerifyBodySchema,
+  identityVerifyBodySchema,
+]);
 export type VerifyBody = z.infer<typeof verifyBodySchema>;
+
+export const identityProviderListSchema = z.object({
+  providers: z.array(z.enum(IDENTITY_PROVIDERS)),
+});
+export type IdentityProviderList = z.infer<typeof identityProviderListSchema>;
 
 export const refreshBodySchema = z.object({ refreshToken: z.string().max(200) });
 

@@ -59,6 +59,21 @@ export const ERROR_DEFINITIONS = {
     message: 'code is wrong, expired, already used or out of attempts',
     userMessage: 'That code is wrong or has expired. Check it, or ask for a new one.',
   },
+  invalid_id_token: {
+    status: 400,
+    message: 'idToken failed verification',
+    userMessage: 'We couldn’t confirm your sign-in. Try again.',
+  },
+  provider_not_configured: {
+    status: 400,
+    message: 'Identity provider is not configured',
+    userMessage: 'That way to sign in isn’t available. Continue with email instead.',
+  },
+  email_code_required: {
+    status: 409,
+    message: 'email and code are required, because provider does not host the address',
+    userMessage: 'You already have an account. Confirm it with a code that we email you.',
+  },
   birth_date_required: {
     status: 422,
     message: 'birthDate is required to create an account',

@@ -28,6 +28,7 @@ export interface JobPayloads {
   };
   /** The ids of one new match or series, earliest first. */
   sendMatchAlerts: { matchIds: string[] };
+  revokeAppleToken: { encryptedRefreshToken: string };
   sendMatchReminder: { matchId: string; startUtc: string };
   unlockAbandonedJobs: object;
 }

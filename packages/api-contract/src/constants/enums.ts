@@ -63,3 +63,6 @@ export type ReportReason = (typeof REPORT_REASONS)[number];
 
 export const REPORT_RESOLUTIONS = ['hide', 'dismiss', 'suspend'] as const;
 export type ReportResolution = (typeof REPORT_RESOLUTIONS)[number];
+
+export const IDENTITY_PROVIDERS = ['apple', 'google'] as const;
+export type IdentityProvider = (typeof IDENTITY_PROVIDERS)[number];

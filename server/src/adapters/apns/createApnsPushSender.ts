@@ -1,7 +1,6 @@
 import type { Logger } from 'pino';
 
-import type { Config } from '../../config';
-import { StartupError } from '../../startup';
+import { readVariableGroup, type Config } from '../../config';
 import { systemClock } from '../../time/clock';
 import type { PushSender } from '../pushSender';
 import { ApnsPushSender } from './ApnsPushSender';
@@ -9,28 +8,23 @@ import { ApnsPushSender } from './ApnsPushSender';
 const APNS_VARIABLES = ['APNS_TEAM_ID', 'APNS_KEY_ID', 'APNS_PRIVATE_KEY', 'APNS_TOPIC'] as const;
 const REQUEST_TIMEOUT_MS = 8000;
 
-/** Returns null when no APNs variable is set, and throws a StartupError when only some are. */
+/** Returns null when APNs is not configured. */
 export function createApnsPushSender(config: Config, logger: Logger): PushSender | null {
-  const { APNS_TEAM_ID, APNS_KEY_ID, APNS_PRIVATE_KEY, APNS_TOPIC } = config;
-  if (APNS_TEAM_ID && APNS_KEY_ID && APNS_PRIVATE_KEY && APNS_TOPIC) {
-    return new ApnsPushSender({
-      teamId: APNS_TEAM_ID,
-      keyId: APNS_KEY_ID,
-      privateKey: APNS_PRIVATE_KEY,
-      topic: APNS_TOPIC,
-      origins: {
-        production: 'https://api.push.apple.com',
-        sandbox: 'https://api.sandbox.push.apple.com',
-      },
-      timeoutMs: REQUEST_TIMEOUT_MS,
-      clock: systemClock,
-      logger,
-    });
+  const variables = readVariableGroup(config, logger, 'APNs', APNS_VARIABLES);
+  if (!variables) {
+    return null;
   }
-  const missingVariables = APNS_VARIABLES.filter(name => !config[name]);
-  if (missingVariables.length < APNS_VARIABLES.length) {
-    throw new StartupError(`APNs is partly configured. Also set ${missingVariables.join(', ')}.`);
-  }
-  logger.info('APNs is off because the APNS_* variables are not set');
-  return null;
+  return new ApnsPushSender({
+    teamId: variables.APNS_TEAM_ID,
+    keyId: variables.APNS_KEY_ID,
+    privateKey: variables.APNS_PRIVATE_KEY,
+    topic: variables.APNS_TOPIC,
+    origins: {
+      production: 'https://api.push.apple.com',
+      sandbox: 'https://api.sandbox.push.apple.com',
+    },
+    timeoutMs: REQUEST_TIMEOUT_MS,
+    clock: systemClock,
+    logger,
+  });
 }

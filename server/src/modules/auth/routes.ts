@@ -1,4 +1,5 @@
 import {
+  identityProviderListSchema,
   refreshBodySchema,
   requestCodeBodySchema,
   signInResultSchema,
@@ -8,12 +9,20 @@ import {
 
 import type { ServiceContext } from '../../context';
 import type { ApiServer } from '../../http/ApiServer';
+import { listIdentityProviders } from './identities';
 import { requestSignInCode } from './requestSignInCode';
 import { endSession, refreshSession } from './sessions';
 import { signInWithCode } from './signInWithCode';
+import { signInWithIdentity } from './signInWithIdentity';
 
 export function registerAuthRoutes(server: ApiServer, context: ServiceContext): void {
   const config = { isPublic: true };
+
+  server.get(
+    '/auth/providers',
+    { config, schema: { response: { 200: identityProviderListSchema } } },
+    () => ({ providers: listIdentityProviders(context) }),
+  );
 
   server.post(
     '/auth/request-code',
@@ -27,7 +36,8 @@ export function registerAuthRoutes(server: ApiServer, context: ServiceContext): 
   server.post(
     '/auth/verify',
     { config, schema: { body: verifyBodySchema, response: { 200: signInResultSchema } } },
-    request => signInWithCode(context, request.body),
+    ({ body }) =>
+      'idToken' in body ? signInWithIdentity(context, body) : signInWithCode(context, body),
   );
 
   server.post(

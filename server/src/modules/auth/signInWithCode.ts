@@ -2,8 +2,8 @@ import { timingSafeEqual } from 'node:crypto';
 
 import {
   SIGN_IN_CODE_TTL_MINUTES,
+  type CodeVerifyBody,
   type SignInResult,
-  type VerifyBody,
 } from '@sidefoot/api-contract';
 import { addMinutes } from 'date-fns/addMinutes';
 
@@ -57,7 +57,8 @@ async function consumeCode(
 
 export async function signInWithCode(
   context: ServiceContext,
-  { email, code, birthDate }: VerifyBody,
+  { email, code, birthDate }: CodeVerifyBody,
+  linkIdentity?: (transaction: TransactionContext, userId: string) => Promise<void>,
 ): Promise<SignInResult> {
   try {
     // A wrong code returns null, so that the failed attempt commits. birth_date_required is thrown,
@@ -69,6 +70,7 @@ export async function signInWithCode(
       const user =
         (await findUserByEmail(transaction, email)) ??
         (await createUser(transaction, email, birthDate));
+      await linkIdentity?.(transaction, user.id);
       return startSession(transaction, user.id);
     });
     if (!result) {
