@@ -45,6 +45,8 @@ export function MainTabs(): ReactNode {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textSecondary,
+        // The bar has a fixed height, which would clip larger labels.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: typography.caption,
         tabBarStyle: { height: sizes.tabBar + insets.bottom },
       }}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../components/AppText';
+import { AlertText } from '../components/AlertText';
 import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';
 import { Column, Row } from '../components/Stack';
@@ -23,9 +23,9 @@ export function LocationFailureCard({ failure, onDismiss }: LocationFailureCardP
   return (
     <Row gap="xs" style={styles.card}>
       <Column gap="sm" isFlexible style={styles.content}>
-        <AppText role="alert" aria-live="polite" variant="label" color="warning">
+        <AlertText variant="label" color="warning">
           {t(`cities.location.failures.${failure}`)}
-        </AppText>
+        </AlertText>
         {failure === 'blocked' && (
           <Button
             variant="secondary"

@@ -104,6 +104,7 @@ const useStyles = createThemedStyles(colors => ({
     marginTop: -CONTENT_OVERLAP,
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.xxl,
+    // Clears the home indicator and Android's navigation bar.
+    paddingBottom: sizes.listRow,
   },
 }));

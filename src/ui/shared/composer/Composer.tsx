@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, TextInput, View } from 'react-native';
 
-import { AppText } from '../components/AppText';
+import { AlertText } from '../components/AlertText';
 import { Icon } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
 import { Column, Row } from '../components/Stack';
@@ -71,9 +71,9 @@ export function Composer({
         </Row>
       )}
       {isTooLong && (
-        <AppText role="alert" variant="caption" color="danger">
+        <AlertText variant="caption" color="danger">
           {t('common.validation.maxLength', { max: maxLength })}
-        </AppText>
+        </AlertText>
       )}
       <Row style={styles.inputRow}>
         {leadingButton}

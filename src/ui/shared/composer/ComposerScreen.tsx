@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KeyboardSpacer } from '../components/KeyboardSpacer';
 import { Column } from '../components/Stack';
 import { createThemedStyles, spacing } from '../theme';
 
@@ -16,18 +15,13 @@ interface ComposerScreenProps {
 export function ComposerScreen({ footer, children }: ComposerScreenProps): ReactNode {
   const styles = useStyles();
   const bottomInset = useSafeAreaInsets().bottom;
-  // The library reports the keyboard's height as a negative offset.
-  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
-  const spacerStyle = useAnimatedStyle(() => ({
-    height: Math.max(bottomInset, -keyboardOffset.value),
-  }));
 
   return (
     <Column isFlexible>
       <Column isFlexible>{children}</Column>
       <View style={styles.footer}>
         <Column gap="sm">{footer}</Column>
-        <Animated.View style={spacerStyle} />
+        <KeyboardSpacer minHeight={bottomInset} />
       </View>
     </Column>
   );

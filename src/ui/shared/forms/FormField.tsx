@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AlertText } from '../components/AlertText';
 import { AppText } from '../components/AppText';
 import { spacing } from '../theme';
 import { useInvalidFieldRef } from './invalidFields';
@@ -18,7 +19,6 @@ export function FormField({
   error,
   children,
 }: FormFieldProps & { children: ReactNode }): ReactNode {
-  const message = error ?? hint;
   const fieldRef = useInvalidFieldRef(error !== undefined);
   return (
     <View ref={fieldRef} style={styles.field}>
@@ -26,13 +26,14 @@ export function FormField({
         {label}
       </AppText>
       {children}
-      {message !== undefined && (
-        <AppText
-          variant="caption"
-          color={error ? 'danger' : 'textSecondary'}
-          role={error ? 'alert' : undefined}
-        >
-          {message}
+      {error !== undefined && (
+        <AlertText variant="caption" color="danger">
+          {error}
+        </AlertText>
+      )}
+      {error === undefined && hint !== undefined && (
+        <AppText variant="caption" color="textSecondary">
+          {hint}
         </AppText>
       )}
     </View>

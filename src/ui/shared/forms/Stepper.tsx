@@ -1,7 +1,7 @@
 import type { Range } from '@sidefoot/api-contract/constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { IconButton } from '../components/IconButton';
@@ -17,6 +17,12 @@ interface StepperProps {
 export function Stepper({ label, value, range, onChange }: StepperProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+
+  function changeValue(nextValue: number): void {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
+  }
+
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -24,19 +30,17 @@ export function Stepper({ label, value, range, onChange }: StepperProps): ReactN
         color="primary"
         label={t('common.decrease', { label })}
         isDisabled={value <= range.min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
       <View style={styles.value}>
-        <AppText variant="bodyStrong" aria-live="polite">
-          {value}
-        </AppText>
+        <AppText variant="bodyStrong">{value}</AppText>
       </View>
       <IconButton
         icon="plus"
         color="primary"
         label={t('common.increase', { label })}
         isDisabled={value >= range.max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </View>
   );

@@ -45,6 +45,8 @@ export function MessageBubble({ content, isOwn, onLongPress }: MessageBubbleProp
       {body !== '' && (
         <Touchable
           accessibilityHint={t('chat.messageActions.hint')}
+          accessibilityActions={[{ name: 'longpress', label: t('chat.messageActions.title') }]}
+          onAccessibilityAction={onLongPress}
           hitSlop={spacing.xs}
           style={styles.body}
           onLongPress={onLongPress}

@@ -1,6 +1,7 @@
 import { addRecentCity } from '@domain/cities';
 import type { City } from '@sidefoot/api-contract';
 import { AppText } from '@ui/shared/components/AppText';
+import { KeyboardSpacer } from '@ui/shared/components/KeyboardSpacer';
 import { OfflineBanner } from '@ui/shared/components/OfflineBanner';
 import { ScreenScrollView } from '@ui/shared/components/ScreenScrollView';
 import { Column } from '@ui/shared/components/Stack';
@@ -42,7 +43,7 @@ export function CityPickerScreen({ navigation, route }: ScreenProps<'CityPicker'
           onChangeText={setSearchText}
         />
       </Toolbar>
-      <ScreenScrollView automaticallyAdjustKeyboardInsets>
+      <ScreenScrollView>
         <LocationRow onLocate={selectCity} />
         {searchText.trim() === '' ? (
           savedCities
@@ -57,6 +58,7 @@ export function CityPickerScreen({ navigation, route }: ScreenProps<'CityPicker'
           {t('cities.attribution')}
         </AppText>
       </ScreenScrollView>
+      <KeyboardSpacer />
     </Column>
   );
 }

@@ -4,6 +4,7 @@ import { ActionBar } from '@ui/shared/components/ActionBar';
 import { Button } from '@ui/shared/components/Button';
 import { EmptyState } from '@ui/shared/components/EmptyState';
 import { GroupAvatar } from '@ui/shared/components/GroupAvatar';
+import { KeyboardSpacer } from '@ui/shared/components/KeyboardSpacer';
 import { ListRow } from '@ui/shared/components/ListRow';
 import { OfflineBanner } from '@ui/shared/components/OfflineBanner';
 import { PagedRowList } from '@ui/shared/components/PagedRowList';
@@ -68,6 +69,7 @@ export function FindGroupsScreen({ navigation }: ScreenProps<'FindGroups'>): Rea
           />
         )}
       />
+      <KeyboardSpacer />
       <ActionBar>
         <Button
           icon="plus"
