@@ -9,7 +9,7 @@ function createProject(platform) {
     testMatch: ['<rootDir>/{src,dev/app}/**/*.test.ts?(x)'],
     setupFiles: ['<rootDir>/test/app/setUpEnvironment.ts'],
     transformIgnorePatterns: [
-      'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|@gorhom|react-error-boundary|uuid))',
+      'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|@gorhom|@notifee|@sentry|react-error-boundary|uuid))',
     ],
   };
 }

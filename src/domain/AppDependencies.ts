@@ -9,6 +9,7 @@ import type { NetworkMonitor } from './NetworkMonitor';
 import type { Permissions } from './Permissions';
 import type { Push } from './Push';
 import type { SecureStorage } from './SecureStorage';
+import type { SocialSignIn } from './SocialSignIn';
 
 /** Everything that the app needs from the device. An entry point supplies it. */
 export interface AppDependencies {
@@ -25,4 +26,5 @@ export interface AppDependencies {
   permissions: Permissions;
   push: Push;
   secureStorage: SecureStorage;
+  socialSignIn: SocialSignIn;
 }

@@ -8,7 +8,7 @@ const PORTLAND_WINTER_UTC_OFFSET_MINUTES = -480;
 
 export type TestDevice = ReturnType<typeof createTestDevice>;
 
-function createMemoryStorage(): KeyValueStorage {
+export function createMemoryStorage(): KeyValueStorage {
   const items = new Map<string, string>();
   return {
     getItem: async key => items.get(key) ?? null,

@@ -8,6 +8,7 @@ import { FakeMediaPicker } from './FakeMediaPicker';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakePermissions } from './FakePermissions';
 import { FakePush } from './FakePush';
+import { FakeSocialSignIn } from './FakeSocialSignIn';
 
 /** A stand-in for every device interface, for the browser preview and the screen tests. */
 export interface FakeDependencies extends AppDependencies {
@@ -17,6 +18,7 @@ export interface FakeDependencies extends AppDependencies {
   networkMonitor: FakeNetworkMonitor;
   permissions: FakePermissions;
   push: FakePush;
+  socialSignIn: FakeSocialSignIn;
 }
 
 function createFakeSecureStorage(storage: KeyValueStorage): SecureStorage {
@@ -49,5 +51,6 @@ export function createFakeDependencies(
     permissions,
     push: new FakePush(permissions),
     secureStorage: createFakeSecureStorage(keyValueStorage),
+    socialSignIn: new FakeSocialSignIn(apiUrl),
   };
 }

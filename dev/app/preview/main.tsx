@@ -9,6 +9,7 @@ import type { NativeViews } from '@ui/shared/context/NativeViewsContext';
 import { createRoot } from 'react-dom/client';
 
 import { signInTestLogin } from '../devEndpoints';
+import { FakeAppleButton } from '../fakes/FakeAppleButton';
 import { createFakeDependencies } from '../fakes/fakeDependencies';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserMediaPicker } from './browserMediaPicker';
@@ -24,6 +25,7 @@ const browserStorage: KeyValueStorage = {
 };
 
 const views: NativeViews = {
+  AppleButton: FakeAppleButton,
   DateTimePicker: BrowserDateTimePicker,
   MapView: SvgMapView,
   RemoteImage: BrowserRemoteImage,

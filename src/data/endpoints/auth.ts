@@ -1,6 +1,15 @@
-import type { SignInResult, VerifyBody } from '@sidefoot/api-contract';
+import type {
+  IdentityProvider,
+  IdentityProviderList,
+  SignInResult,
+  VerifyBody,
+} from '@sidefoot/api-contract';
 
 import type { ApiClient } from '../api/ApiClient';
+
+export async function fetchIdentityProviders(api: ApiClient): Promise<IdentityProvider[]> {
+  return (await api.request<IdentityProviderList>('GET', '/auth/providers')).providers;
+}
 
 export function requestSignInCode(api: ApiClient, email: string): Promise<void> {
   return api.request('POST', '/auth/request-code', { body: { email } });

@@ -1,5 +1,6 @@
 import type { DeviceLocation, PositionFailure } from '@domain/DeviceLocation';
 import Geolocation, { type GeolocationError } from '@react-native-community/geolocation';
+import { Platform } from 'react-native';
 
 const TIMEOUT_MS = 15_000;
 const MAX_POSITION_AGE_MS = 10 * 60_000;
@@ -11,7 +12,8 @@ function toPositionFailure(error: GeolocationError): PositionFailure {
     case error.TIMEOUT:
       return 'timeout';
     default:
-      return 'servicesOff';
+      // POSITION_UNAVAILABLE means that no provider is enabled on Android, and no signal on iOS.
+      return Platform.OS === 'android' ? 'servicesOff' : 'timeout';
   }
 }
 

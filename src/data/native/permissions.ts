@@ -9,10 +9,14 @@ import {
   requestNotifications,
 } from 'react-native-permissions';
 
+import NativeLocationServices from './specs/NativeLocationServices';
+
 const NATIVE_PERMISSIONS =
   Platform.OS === 'ios'
     ? { location: PERMISSIONS.IOS.LOCATION_WHEN_IN_USE, camera: PERMISSIONS.IOS.CAMERA }
     : { location: PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION, camera: PERMISSIONS.ANDROID.CAMERA };
+
+const lastRequestResults: Partial<Record<PermissionName, PermissionStatus>> = {};
 
 async function getStatus(
   name: PermissionName,
@@ -27,12 +31,26 @@ async function getStatus(
     name === 'notifications'
       ? (await getNotificationStatus()).status
       : await getNativeStatus(NATIVE_PERMISSIONS[name]);
+  // iOS also reports `blocked` while Location Services are off for all apps.
+  if (name === 'location' && status === 'blocked' && NativeLocationServices) {
+    return (await NativeLocationServices.areServicesEnabled()) ? 'blocked' : 'unavailable';
+  }
   return status === 'limited' ? 'granted' : status;
 }
 
 export const permissions: Permissions = {
-  checkPermission: name => getStatus(name, check, checkNotifications),
-  requestPermission: name =>
-    getStatus(name, request, () => requestNotifications(['alert', 'badge', 'sound'])),
+  async checkPermission(name) {
+    const status = await getStatus(name, check, checkNotifications);
+    // On Android only a request reports `blocked`. A check reports the same state as `denied`.
+    const wasBlocked = Platform.OS === 'android' && lastRequestResults[name] === 'blocked';
+    return status === 'denied' && wasBlocked ? 'blocked' : status;
+  },
+  async requestPermission(name) {
+    const status = await getStatus(name, request, () =>
+      requestNotifications(['alert', 'badge', 'sound']),
+    );
+    lastRequestResults[name] = status;
+    return status;
+  },
   openSystemSettings: () => openSettings('application'),
 };

@@ -12,6 +12,7 @@ export const CACHE_POLICIES: Record<string, CachePolicy> = {
   conversations: { staleTimeMs: 0, isPersisted: true },
   currentUser: { staleTimeMs: 60_000, isPersisted: true },
   groups: { staleTimeMs: 0, isPersisted: true },
+  identityProviders: { staleTimeMs: 0, isPersisted: false },
   matches: { staleTimeMs: 0, isPersisted: true },
   permissions: { staleTimeMs: 0, isPersisted: false },
   messages: { staleTimeMs: 0, isPersisted: true },

@@ -6,6 +6,7 @@ import type { GroupSearch } from '../endpoints/groups';
 
 /** A key's first element selects its row in CACHE_POLICIES. A key also matches every longer key in an invalidation. */
 export const queryKeys = {
+  identityProviders: ['identityProviders'],
   currentUser: ['currentUser'],
   permission: (name: PermissionName) => ['permissions', name],
   /** Under `matches`, so that every change to a match refetches the allowances. */

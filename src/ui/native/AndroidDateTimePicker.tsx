@@ -13,7 +13,7 @@ export function AndroidDateTimePicker({
   onConfirm,
   onClose,
 }: DateTimePickerProps): null {
-  const { deviceLocale } = useServices();
+  const { deviceLocale, errorReporter } = useServices();
 
   const openDialog = useEffectEvent(() => {
     DateTimePickerAndroid.open({
@@ -25,6 +25,10 @@ export function AndroidDateTimePicker({
       maximumDate,
       onValueChange: (_event, value) => onConfirm(value),
       onDismiss: onClose,
+      onError(error) {
+        errorReporter.reportError(error);
+        onClose();
+      },
     });
   });
 

@@ -1,3 +1,4 @@
+import { TEST_LOGINS } from '../../../dev/testLogins';
 import {
   fillField,
   openAgeGate,
@@ -8,7 +9,15 @@ import {
 } from '../../e2e/steps';
 
 export const scenes = {
-  welcome: page => waitForText(page, 'Continue with email'),
+  welcome: page => waitForText(page, 'Continue with Google'),
+  async linkAccount(page) {
+    await waitForText(page, 'Continue with Google');
+    await page.evaluate(email => {
+      window.previewApp.fakes.socialSignIn.emailsByProvider.google = email;
+    }, TEST_LOGINS.player.email);
+    await pressButton(page, 'Continue with Google');
+    await waitForText(page, 'You already have an account');
+  },
   async invalidEmail(page) {
     await pressButton(page, 'Continue with email');
     await fillField(page, 'Email', 'jordan@');

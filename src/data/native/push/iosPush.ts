@@ -5,7 +5,6 @@ import NativeApns from '../specs/NativeApns';
 import {
   observeLocalNotifications,
   onLocalNotificationOpen,
-  reportLaunchNotification,
   showLocalNotification,
 } from './localNotifications';
 
@@ -43,7 +42,6 @@ export function createIosPush(): Push {
       const subscription = apns.onNotificationOpen(reportOpenedPath);
       const unsubscribeLocal = onLocalNotificationOpen(listener);
       void reportOpenedPath();
-      void reportLaunchNotification();
       return () => {
         subscription.remove();
         unsubscribeLocal();

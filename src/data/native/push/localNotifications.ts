@@ -10,10 +10,13 @@ import type { PushMessage } from '@sidefoot/api-contract';
 const CHANNEL = { id: 'default', name: 'Sidefoot', importance: AndroidImportance.HIGH };
 
 const openListeners = new Set<(path: string) => void>();
+/** The path of a tap that arrived before the app rendered. */
+let pendingPath: string | undefined;
 
 function reportOpen(notification: Notification | undefined): void {
   const path = notification?.data?.path;
   if (typeof path === 'string') {
+    pendingPath = openListeners.size === 0 ? path : undefined;
     openListeners.forEach(listener => listener(path));
   }
 }
@@ -32,10 +35,14 @@ export function observeLocalNotifications(): void {
 
 export function onLocalNotificationOpen(listener: (path: string) => void): () => void {
   openListeners.add(listener);
+  if (pendingPath !== undefined) {
+    listener(pendingPath);
+    pendingPath = undefined;
+  }
   return () => openListeners.delete(listener);
 }
 
-/** Passes the notification that launched the app, if any, to the listeners. */
+/** Android only: iOS reports the tap that launched the app as an ordinary event. */
 export async function reportLaunchNotification(): Promise<void> {
   reportOpen((await notifee.getInitialNotification())?.notification);
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   fillField,
@@ -30,6 +31,19 @@ it('shows the error for an invalid address and keeps the input', async () => {
 
   expect(await screen.findByText('Enter a valid email address.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('jordan@');
+});
+
+it('announces a field error to screen readers', async () => {
+  await renderApp();
+  await pressButton('Continue with email');
+
+  await pressButton('Send code');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Enter your email address.',
+    ),
+  );
 });
 
 it('signs in as soon as a pasted code with a space is complete', async () => {

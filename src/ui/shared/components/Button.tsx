@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../hooks/useIsOnline';
@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text';
+type ButtonVariant = 'primary' | 'secondary' | 'outline' | 'danger' | 'text';
 
 const VARIANT_COLORS: Record<
   ButtonVariant,
@@ -15,6 +15,7 @@ const VARIANT_COLORS: Record<
 > = {
   primary: TONES.primary,
   secondary: { ...TONES.neutral, border: 'border' },
+  outline: { foreground: 'text', border: 'inactive' },
   danger: TONES.danger,
   text: { foreground: 'primary' },
 };
@@ -24,7 +25,7 @@ export interface ButtonProps {
   /** Replaces the label for screen readers, where the label alone is ambiguous. */
   accessibilityLabel?: string;
   variant?: ButtonVariant;
-  icon?: IconName;
+  icon?: IconName | ReactElement;
   /** For buttons inside a row or a card. */
   isCompact?: boolean;
   /** Shows progress and ignores taps. */
@@ -49,6 +50,7 @@ export function Button({
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const { foreground, background, border } = VARIANT_COLORS[variant];
+  const iconElement = typeof icon === 'string' ? <Icon name={icon} color={foreground} /> : icon;
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -62,11 +64,7 @@ export function Button({
       ]}
       onPress={isLoading ? undefined : () => onPress()}
     >
-      {isLoading ? (
-        <ActivityIndicator color={colors[foreground]} />
-      ) : (
-        icon && <Icon name={icon} color={foreground} />
-      )}
+      {isLoading ? <ActivityIndicator color={colors[foreground]} /> : iconElement}
       <AppText variant={isCompact ? 'tab' : 'bodyStrong'} color={foreground} isCentered>
         {label}
       </AppText>

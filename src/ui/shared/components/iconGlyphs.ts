@@ -16,6 +16,7 @@ export const ICON_GLYPHS = {
   'account-remove-outline': 985837,
   alarm: 983072,
   'alert-circle-outline': 984534,
+  apple: 983093,
   autorenew: 983146,
   'bell-off-outline': 985745,
   'bell-outline': 983196,

@@ -24,8 +24,14 @@ export interface RemoteImageProps extends Pick<ImageProps, 'resizeMode' | 'style
   onError: () => void;
 }
 
+export interface AppleButtonProps {
+  onPress: () => void;
+}
+
 /** Views that need native code. An entry point supplies them. */
 export interface NativeViews {
+  /** The system's "Continue with Apple" button. */
+  AppleButton: ComponentType<AppleButtonProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Absent in a build without a Google Maps API key. */
   MapView?: ComponentType<MapViewProps>;

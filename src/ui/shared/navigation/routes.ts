@@ -7,6 +7,7 @@ import type {
   Author,
   City,
   Group,
+  IdentityCredentials,
   Match,
   ReportTarget,
   Template,
@@ -40,8 +41,9 @@ export type MainTabParamList = {
 export type RootStackParamList = {
   // Sign-in
   Welcome: undefined;
-  EmailSignIn: undefined;
-  VerifyCode: { email: string };
+  /** `identity` is linked to the account once the code is confirmed. */
+  EmailSignIn: { identity: IdentityCredentials } | undefined;
+  VerifyCode: { email: string; identity?: IdentityCredentials };
   AgeGate: { credentials: VerifyBody };
 
   // Profile

@@ -51,6 +51,13 @@ export const darkColors: Colors = {
   dangerContainer: '#450A0A',
 };
 
+export const GOOGLE_LOGO_COLORS = {
+  red: '#EA4335',
+  blue: '#4285F4',
+  yellow: '#FBBC05',
+  green: '#34A853',
+};
+
 export const AVATAR_COLORS = ['#0F766E', '#1D4ED8', '#6D28D9', '#BE185D', '#B45309', '#0369A1'];
 
 /** Pairs of a fill and the color of the text on it, for badges, notices and buttons. */

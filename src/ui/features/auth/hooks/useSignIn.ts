@@ -6,7 +6,7 @@ import { useServices } from '@ui/shared/context/ServicesContext';
 
 import { useExplainSuspension } from './useExplainSuspension';
 
-/** Returns a function that starts a session, or opens the age gate when the account is new. */
+/** Returns a function that starts a session, or opens the step that the server asks for first. */
 export function useSignIn(): (credentials: VerifyBody) => Promise<void> {
   const navigation = useNavigation();
   const explainSuspension = useExplainSuspension();
@@ -18,10 +18,13 @@ export function useSignIn(): (credentials: VerifyBody) => Promise<void> {
       if (hasErrorCode(error, 'account_suspended')) {
         return explainSuspension(error);
       }
-      if (!hasErrorCode(error, 'birth_date_required')) {
+      if (hasErrorCode(error, 'birth_date_required')) {
+        navigation.navigate('AgeGate', { credentials });
+      } else if (hasErrorCode(error, 'email_code_required') && 'idToken' in credentials) {
+        navigation.navigate('EmailSignIn', { identity: credentials });
+      } else {
         throw error;
       }
-      navigation.navigate('AgeGate', { credentials });
     }
   };
 }

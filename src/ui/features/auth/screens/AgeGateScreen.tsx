@@ -28,7 +28,7 @@ export function AgeGateScreen({ navigation, route }: ScreenProps<'AgeGate'>): Re
     } catch (error) {
       if (hasErrorCode(error, 'underage')) {
         setRejection({ title: t('auth.ageGate.underageTitle'), message: error.body.userMessage });
-      } else if (hasErrorCode(error, 'invalid_code')) {
+      } else if (hasErrorCode(error, 'invalid_code') || hasErrorCode(error, 'invalid_id_token')) {
         setRejection({
           title: t('auth.ageGate.expiredTitle'),
           message: t('auth.ageGate.expiredMessage'),

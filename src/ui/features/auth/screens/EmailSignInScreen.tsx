@@ -10,13 +10,15 @@ import { useTranslation } from 'react-i18next';
 
 import { StepIntro } from '../components/StepIntro';
 
-export function EmailSignInScreen({ navigation }: ScreenProps<'EmailSignIn'>): ReactNode {
+export function EmailSignInScreen({ navigation, route }: ScreenProps<'EmailSignIn'>): ReactNode {
+  const identity = route.params?.identity;
+  const introKey = identity ? 'linkAccount' : 'email';
   const { t } = useTranslation();
   const { api } = useServices();
   const form = useForm({ defaultValues: { email: '' } });
   const submitForm = useFormSubmit(form, async ({ email }) => {
     await requestSignInCode(api, email);
-    navigation.navigate('VerifyCode', { email: email.trim() });
+    navigation.navigate('VerifyCode', { email: email.trim(), identity });
   });
 
   return (
@@ -25,7 +27,10 @@ export function EmailSignInScreen({ navigation }: ScreenProps<'EmailSignIn'>): R
       isSubmitting={form.formState.isSubmitting}
       onSubmit={submitForm}
     >
-      <StepIntro title={t('auth.email.title')} description={t('auth.email.description')} />
+      <StepIntro
+        title={t(`auth.${introKey}.title`)}
+        description={t(`auth.${introKey}.description`)}
+      />
       <TextField
         control={form.control}
         name="email"

@@ -24,14 +24,16 @@ function isCodeComplete(code: string): boolean {
 }
 
 export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>): ReactNode {
-  const { email } = route.params;
+  const { email, identity } = route.params;
   const { t } = useTranslation();
   const { api } = useServices();
   const showToast = useShowToast();
   const showError = useShowError();
   const signIn = useSignIn();
   const form = useForm({ defaultValues: { code: '' }, reValidateMode: 'onSubmit' });
-  const submitForm = useFormSubmit(form, ({ code }) => signIn({ email, code }));
+  const submitForm = useFormSubmit(form, ({ code }) =>
+    signIn(identity ? { ...identity, email, code } : { email, code }),
+  );
 
   const resendMutation = useMutation({
     mutationFn: () => requestSignInCode(api, email),

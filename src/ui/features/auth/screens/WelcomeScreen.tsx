@@ -3,15 +3,17 @@ import { AppText } from '@ui/shared/components/AppText';
 import { Badge } from '@ui/shared/components/Badge';
 import { Button } from '@ui/shared/components/Button';
 import { HeroBackground } from '@ui/shared/components/HeroBackground';
+import { LegalLinks } from '@ui/shared/components/LegalLinks';
 import { LightStatusBar } from '@ui/shared/components/LightStatusBar';
 import { Column, Row } from '@ui/shared/components/Stack';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
 import { createThemedStyles, radii, spacing } from '@ui/shared/theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SocialSignInButtons } from '../components/SocialSignInButtons';
 import { WelcomeBrand } from '../components/WelcomeBrand';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
@@ -23,18 +25,22 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
       <LightStatusBar />
       <HeroBackground pitch="end" />
       <WelcomeBrand />
-      <Column gap="md" style={[styles.panel, { paddingBottom: insets.bottom + spacing.xl }]}>
+      <Column gap="md" style={[styles.panel, { paddingBottom: insets.bottom + spacing.xs }]}>
+        <SocialSignInButtons />
         <Button
           icon="email-outline"
-          label={t('auth.welcome.continueWithEmail')}
+          label={t('auth.welcome.continueWith.email')}
           onPress={() => navigation.navigate('EmailSignIn')}
         />
-        <Row style={styles.legalNote}>
-          <Badge label={t('auth.welcome.ageBadge', { age: MIN_AGE_YEARS })} />
-          <AppText variant="caption" color="textSecondary">
-            {t('auth.welcome.adultsOnly', { age: MIN_AGE_YEARS })}
-          </AppText>
-        </Row>
+        <View>
+          <Row style={styles.legalNote}>
+            <Badge label={t('auth.welcome.ageBadge', { age: MIN_AGE_YEARS })} />
+            <AppText variant="caption" color="textSecondary">
+              {t('auth.welcome.adultsOnly', { age: MIN_AGE_YEARS })}
+            </AppText>
+          </Row>
+          <LegalLinks color="primary" />
+        </View>
       </Column>
     </ScrollView>
   );

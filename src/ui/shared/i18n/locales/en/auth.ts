@@ -1,9 +1,15 @@
 export const auth = {
   welcome: {
     tagline: 'Pickup soccer, wherever you are.',
-    continueWithEmail: 'Continue with email',
+    continueWith: {
+      apple: 'Continue with Apple',
+      google: 'Continue with Google',
+      email: 'Continue with email',
+    },
+    providerFailed: 'That sign-in didn’t work. Try again, or continue with email.',
     ageBadge: '{{age}}+',
-    adultsOnly: 'For adults {{age}} and older.',
+    adultsOnly:
+      'For adults {{age}} and older. By continuing, you agree to the Terms and Privacy Policy.',
   },
   email: {
     title: 'What’s your email?',
@@ -12,6 +18,11 @@ export const auth = {
     placeholder: 'you@example.com',
     required: 'Enter your email address.',
     submit: 'Send code',
+  },
+  linkAccount: {
+    title: 'You already have an account',
+    description:
+      'Enter its email and we’ll send a code to confirm it’s yours. You only do this once.',
   },
   code: {
     title: 'Check your email',
