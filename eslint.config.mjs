@@ -5,6 +5,16 @@ import tseslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
+const HERMES_MESSAGE = 'Hermes lacks it, so it passes the tests and fails on a phone.';
+const MISSING_HERMES_GLOBALS = ['crypto', 'structuredClone', 'TextDecoder'];
+const MISSING_HERMES_PROPERTIES = [
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { object: 'AbortSignal', property: 'timeout' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { property: 'toSorted' },
+];
+
 export default defineConfig(
   globalIgnores(['**/build', '**/dist', 'android', 'ios', 'vendor']),
   js.configs.recommended,
@@ -50,6 +60,14 @@ export default defineConfig(
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/no-import-type-side-effects': 'error',
+      'no-restricted-globals': [
+        'error',
+        ...MISSING_HERMES_GLOBALS.map(name => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_HERMES_PROPERTIES.map(rule => ({ ...rule, message: HERMES_MESSAGE })),
+      ],
       'no-restricted-imports': [
         'error',
         { name: 'date-fns', message: 'Import date-fns/<function>: Metro does not tree-shake.' },

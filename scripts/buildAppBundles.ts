@@ -8,6 +8,7 @@ const CODEGEN_DIRECTORY = 'build/codegen';
 const HERMESC_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/hermesc`;
 const FORBIDDEN_RELEASE_SOURCE = /^(dev|test|server|node_modules\/zod)\//;
+const MAX_ANDROID_BUNDLE_BYTES = 4_775_795;
 
 /** Returns the bundle's path. */
 function buildBundle(platform: string, variant: 'release' | 'debug'): string {
@@ -45,7 +46,13 @@ mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 for (const platform of ['android', 'ios']) {
   const bundlePath = buildBundle(platform, 'release');
   assertReleaseSources(bundlePath);
+  const bundleBytes = statSync(bundlePath).size;
+  if (platform === 'android' && bundleBytes > MAX_ANDROID_BUNDLE_BYTES) {
+    throw new Error(
+      `${bundlePath} has ${bundleBytes} bytes; the limit is ${MAX_ANDROID_BUNDLE_BYTES}`,
+    );
+  }
   execFileSync(HERMESC_PATH, ['-O', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath]);
-  console.log(`Built and compiled ${bundlePath} (${statSync(bundlePath).size} bytes)`);
+  console.log(`Built and compiled ${bundlePath} (${bundleBytes} bytes)`);
 }
 console.log(`Built ${buildBundle('android', 'debug')}`);
