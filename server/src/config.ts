@@ -91,7 +91,7 @@ export function readVariableGroup<Name extends keyof Config>(
   logger: Logger,
   integrationName: string,
   names: readonly Name[],
-): Required<Pick<Config, Name>> | null {
+): Pick<Required<Config>, Name> | null {
   const missingNames = names.filter(name => config[name] === undefined);
   if (missingNames.length === names.length) {
     logger.info(`${integrationName} is off because these are not set: ${names.join(', ')}`);
@@ -102,5 +102,5 @@ export function readVariableGroup<Name extends keyof Config>(
       `${integrationName} is partly configured. Also set ${missingNames.join(', ')}.`,
     );
   }
-  return config as Required<Pick<Config, Name>>;
+  return config as Required<Config>;
 }
