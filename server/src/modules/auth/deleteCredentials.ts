@@ -2,6 +2,7 @@ import type { TransactionContext } from '../../database/transaction';
 import type { UserRow } from '../users/service';
 import { deleteCodesOfEmail } from './codeRepository';
 import { hashSecret } from './hashSecret';
+import { eraseIdentities } from './identities';
 import { endAllSessions } from './sessions';
 
 /** For account deletion. */
@@ -10,6 +11,7 @@ export async function deleteCredentials(
   user: UserRow,
 ): Promise<void> {
   await endAllSessions(transaction, user.id);
+  await eraseIdentities(transaction, user.id);
   if (user.email !== null) {
     await deleteCodesOfEmail(transaction, hashSecret(transaction, user.email));
   }
