@@ -65,6 +65,15 @@ it.each([
   expect(unlinkedNames).toEqual(expectedNames);
 });
 
+it.each([
+  ['android/app/build.gradle', /(?<=versionName ")[\d.]+/g],
+  ['ios/Sidefoot.xcodeproj/project.pbxproj', /(?<=MARKETING_VERSION = )[\d.]+/g],
+])('%s has the version of package.json', (filePath, pattern) => {
+  expect(new Set(readFileSync(filePath, 'utf8').match(pattern))).toEqual(
+    new Set([packageJson.version]),
+  );
+});
+
 describe('the Android manifest', () => {
   const permissionNames = listElements(MANIFEST_PATH, 'uses-permission').map(({ name }) => name);
 
