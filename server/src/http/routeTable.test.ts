@@ -9,6 +9,7 @@ import { createTestUser, sendRequest, setUpTestServer } from '../../../test/serv
 const PUBLIC_ROUTES = [
   'GET /.well-known/apple-app-site-association',
   'GET /.well-known/assetlinks.json',
+  'GET /auth/providers',
   'GET /calendar/matches/:id',
   'GET /cities',
   'GET /cities/:id',
