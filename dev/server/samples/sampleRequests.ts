@@ -52,6 +52,7 @@ export const SAMPLE_REQUESTS: Record<string, (data: SampleData) => SampleRequest
   'GET /delete-account': NO_INPUT,
   'GET /support-contact': NO_INPUT,
 
+  'GET /auth/providers': NO_INPUT,
   'POST /auth/request-code': data => ({ body: { email: data.member.email } }),
   'POST /auth/verify': data => ({ body: { email: data.owner.email, code: data.signInCode, birthDate: '1990-06-15' } }),
   'POST /auth/refresh': data => ({ body: { refreshToken: data.owner.refreshToken } }),
