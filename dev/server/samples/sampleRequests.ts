@@ -157,7 +157,7 @@ export const SAMPLE_REQUESTS: Record<string, (data: SampleData) => SampleRequest
 // prettier-ignore
 export const SAMPLE_FRAMES: { [Type in ClientFrameType]: (data: SampleData) => ClientPayloads[Type] } = {
   'session.authenticate': data => ({ accessToken: data.owner.accessToken }),
-  'session.ping': NO_INPUT,
+  'session.ping': () => ({}),
   'topic.subscribe': data => ({ type: 'match', id: data.matchId }),
   'topic.unsubscribe': data => ({ type: 'group', id: data.groupId }),
   'message.send': data => ({ conversationId: data.matchId, clientMessageId: randomUUID(), body: 'Reply', replyToId: data.messageId, attachmentIds: [] }),
