@@ -60,6 +60,8 @@ create table participations (
   id uuid primary key default gen_random_uuid(),
   match_id uuid not null references matches on delete cascade,
   user_id uuid not null references users,
+  -- Copied from the match, so that an index orders a user's matches.
+  match_start_utc timestamptz not null,
   state participation_state not null,
   -- The player's position at the time of the join.
   position player_position not null,
@@ -71,4 +73,4 @@ create table participations (
 create unique index participations_current_index on participations (match_id, user_id)
   where state <> 'left';
 create index participations_match_index on participations (match_id);
-create index participations_user_index on participations (user_id);
+create index participations_timeline_index on participations (user_id, match_start_utc, match_id);

@@ -17,11 +17,13 @@ create table conversations (
 create table conversation_members (
   conversation_id uuid not null references conversations on delete cascade,
   user_id uuid not null references users,
+  -- Copied from the conversation, so that one inbox tab does not read the others.
+  conversation_type conversation_type not null,
   last_read_sequence_number integer not null,
   is_muted boolean not null default false,
   primary key (conversation_id, user_id)
 );
-create index conversation_members_user_index on conversation_members (user_id);
+create index conversation_members_user_index on conversation_members (user_id, conversation_type);
 
 create table messages (
   id uuid primary key default gen_random_uuid(),

@@ -49,8 +49,8 @@ it('pages the chat of an upcoming match before a more active past one', async ()
   context.clock.advanceTime({ days: 5 });
   await sendTestMessage(player.id, pastChatId);
 
-  const firstPage = await getInbox(player, { limit: '1' });
-  const secondPage = await getInbox(player, { cursor: firstPage.nextCursor });
+  const firstPage = await getInbox(player, { type: 'match', limit: '1' });
+  const secondPage = await getInbox(player, { type: 'match', cursor: firstPage.nextCursor });
 
   expect([...firstPage.items, ...secondPage.items].map(({ id }) => id)).toEqual([
     upcomingMatch.chatId,

@@ -5,20 +5,27 @@ import {
   type Page,
   type UnreadCounts,
 } from '@sidefoot/api-contract';
+import { z } from 'zod';
 
 import type { ServiceContext } from '../../context';
 import { publishEvents } from '../../database/events';
 import { runTransaction } from '../../database/transaction';
 import { ApiError } from '../../http/ApiError';
-import { createPage, parsePageRequest } from '../../http/paging';
+import {
+  createPage,
+  parsePageRequest,
+  timeCursorSchema,
+  type PageRequest,
+} from '../../http/paging';
 import { isBlockedBetween } from '../blocks/blockRule';
 import { getUser, lockPlayer } from '../users/service';
 import {
   findConversation,
-  findInboxPage,
-  inboxCursorSchema,
+  findChatsByActivity,
+  findMatchChats,
   sumUnreadCounts,
   type ConversationRow,
+  type InboxRow,
 } from './inboxRepository';
 import { getMemberAccess } from './members';
 import {
@@ -27,6 +34,8 @@ import {
   upsertDirectConversation,
   type MemberKey,
 } from './repository';
+
+const inboxCursorSchema = timeCursorSchema.extend({ isUpcoming: z.boolean() });
 
 function toConversation(row: ConversationRow): Conversation {
   return {
@@ -51,6 +60,24 @@ export async function getConversation(
   return toConversation(row);
 }
 
+/** One list: the chats of upcoming matches, then those of past ones. */
+async function findMatchChatPage(
+  context: ServiceContext,
+  viewerId: string,
+  pageRequest: PageRequest<z.infer<typeof inboxCursorSchema>>,
+): Promise<InboxRow[]> {
+  const now = context.clock.now();
+  const pastFilter = { viewerId, now, isUpcoming: false };
+  if (pageRequest.after?.isUpcoming === false) {
+    return findMatchChats(context, pastFilter, pageRequest);
+  }
+  const sections = await Promise.all([
+    findMatchChats(context, { viewerId, now, isUpcoming: true }, pageRequest),
+    findMatchChats(context, pastFilter, { ...pageRequest, after: undefined }),
+  ]);
+  return sections.flat();
+}
+
 export async function listConversations(
   context: ServiceContext,
   viewerId: string,
@@ -58,16 +85,19 @@ export async function listConversations(
 ): Promise<Page<Conversation>> {
   const pageRequest = parsePageRequest(inboxCursorSchema, query);
   const types = query.type ? [query.type] : CONVERSATION_TYPES;
-  const rows = await findInboxPage(
-    context,
-    { viewerId, types, now: context.clock.now() },
-    pageRequest,
-  );
+  const rows =
+    query.type === 'match'
+      ? await findMatchChatPage(context, viewerId, pageRequest)
+      : await findChatsByActivity(
+          context,
+          { viewerId, types, now: context.clock.now() },
+          pageRequest,
+        );
   return createPage(rows, pageRequest, {
     toItem: toConversation,
     toCursor: row => ({
       isUpcoming: row.match?.isUpcoming ?? false,
-      time: row.lastActivityAt,
+      time: row.sortTime,
       id: row.id,
     }),
   });

@@ -1,19 +1,21 @@
 import { MAX_UNREAD_COUNT, type Conversation, type ConversationType } from '@sidefoot/api-contract';
 import { sql, type RawBuilder } from 'kysely';
-import { z } from 'zod';
 
 import type { DatabaseContext } from '../../context';
-import { timeCursorSchema, type PageRequest } from '../../http/paging';
+import type { PageRequest, TimeCursor } from '../../http/paging';
 import { hasNoBlockBetween } from '../blocks/blockRule';
 import { selectAuthor } from '../users/author';
+import { buildTimelineClauses, isUpcomingMatch } from '../users/matchTimeline';
 import { isVisibleMessage, selectMessagePreview } from './messageViewRepository';
 import type { MemberKey } from './repository';
 
-export const inboxCursorSchema = timeCursorSchema.extend({ isUpcoming: z.boolean() });
-
 export interface ConversationRow extends Omit<Conversation, 'title' | 'groupId'> {
   title: string | null;
-  lastActivityAt: Date;
+}
+
+export interface InboxRow extends ConversationRow {
+  /** The time by which the row's list is ordered. */
+  sortTime: Date;
 }
 
 export interface MemberAccess {
@@ -42,10 +44,6 @@ function hasNoBlockWithPeer(viewerId: string): RawBuilder<boolean> {
   return sql`(peer.id is null or ${hasNoBlockBetween(viewerId, sql.ref('peer.id'))})`;
 }
 
-function isUpcomingMatch(now: Date): RawBuilder<boolean> {
-  return sql`coalesce(matches.cancelled_at is null and matches.start_utc + matches.duration_min * interval '1 minute' > ${now}, false)`;
-}
-
 /** A member's own messages are never unread, because sending advances the read position. */
 function selectUnreadCount(viewerId: string): RawBuilder<number> {
   return sql`(
@@ -68,9 +66,9 @@ function selectLastActivityTime(viewerId: string): RawBuilder<Date> {
   ), conversations.created_at)`;
 }
 
-function selectConversations(viewerId: string, now: Date): RawBuilder<ConversationRow> {
+function selectConversationColumns(viewerId: string, now: Date): RawBuilder<unknown> {
   return sql`
-    select conversations.id, conversations.type, conversations.match_id, last_activity_at,
+    conversations.id, conversations.type, conversations.match_id,
       coalesce(matches.title, conversations.title) as title,
       member.is_muted,
       ${IS_READ_ONLY} as is_read_only,
@@ -83,10 +81,7 @@ function selectConversations(viewerId: string, now: Date): RawBuilder<Conversati
         ) from venues where venues.id = matches.venue_id
       ) as match,
       ${selectMessagePreview(viewerId, sql`previewed.conversation_id = conversations.id`)} as last_message,
-      ${selectUnreadCount(viewerId)} as unread_count
-    from ${MEMBERSHIPS}
-    cross join lateral (select ${selectLastActivityTime(viewerId)} as last_activity_at) as activity
-    where member.user_id = ${viewerId} and ${hasNoBlockWithPeer(viewerId)}`;
+      ${selectUnreadCount(viewerId)} as unread_count`;
 }
 
 export async function findMemberAccess(
@@ -108,29 +103,45 @@ export async function findConversation(
   { conversationId, userId }: MemberKey,
   now: Date,
 ): Promise<ConversationRow | undefined> {
-  const { rows } =
-    await sql<ConversationRow>`${selectConversations(userId, now)} and conversations.id = ${conversationId}`.execute(
-      database,
-    );
+  const { rows } = await sql<ConversationRow>`
+    select ${selectConversationColumns(userId, now)} from ${MEMBERSHIPS}
+    where member.user_id = ${userId} and conversations.id = ${conversationId}
+      and ${hasNoBlockWithPeer(userId)}`.execute(database);
   return rows[0];
 }
 
-/** Chats of upcoming matches come first, then the latest activity. A direct conversation appears with its first message. */
-export async function findInboxPage(
+/** Latest activity first. A direct conversation appears with its first message. */
+export async function findChatsByActivity(
   { database }: DatabaseContext,
   { viewerId, types, now }: { viewerId: string; types: readonly ConversationType[]; now: Date },
-  { after, rowLimit }: PageRequest<z.infer<typeof inboxCursorSchema>>,
-): Promise<ConversationRow[]> {
-  const isAfterCursor = after
-    ? sql`(${isUpcomingMatch(now)}, last_activity_at, conversations.id) < (${after.isUpcoming}, ${after.time}, ${after.id})`
-    : sql`true`;
-  const { rows } = await sql<ConversationRow>`
-    ${selectConversations(viewerId, now)}
-      and conversations.type = any(${types})
+  { after, rowLimit }: PageRequest<TimeCursor>,
+): Promise<InboxRow[]> {
+  const { rows } = await sql<InboxRow>`
+    select ${selectConversationColumns(viewerId, now)}, sort_time
+    from ${MEMBERSHIPS}
+    cross join lateral (select ${selectLastActivityTime(viewerId)} as sort_time) as activity
+    where member.user_id = ${viewerId} and member.conversation_type = any(${types})
       and (conversations.type <> 'direct' or conversations.last_sequence_number > 0)
-      and ${isAfterCursor}
-    order by ${isUpcomingMatch(now)} desc, last_activity_at desc, conversations.id desc
-    limit ${sql.lit(rowLimit)}`.execute(database);
+      and ${hasNoBlockWithPeer(viewerId)}
+      and ${after ? sql`(sort_time, conversations.id) < (${after.time}, ${after.id})` : sql`true`}
+    order by sort_time desc, conversations.id desc limit ${sql.lit(rowLimit)}`.execute(database);
+  return rows;
+}
+
+/** In the order of My matches. */
+export async function findMatchChats(
+  { database }: DatabaseContext,
+  { viewerId, isUpcoming, now }: { viewerId: string; isUpcoming: boolean; now: Date },
+  { after, rowLimit }: PageRequest<TimeCursor>,
+): Promise<InboxRow[]> {
+  const { condition, order } = buildTimelineClauses({ isUpcoming, now, after });
+  const { rows } = await sql<InboxRow>`
+    select ${selectConversationColumns(viewerId, now)}, match_start_utc as sort_time
+    from ${MEMBERSHIPS}
+    join participations on participations.match_id = member.conversation_id
+      and participations.user_id = member.user_id and participations.state = 'confirmed'
+    where member.user_id = ${viewerId} and ${condition}
+    order by ${order} limit ${sql.lit(rowLimit)}`.execute(database);
   return rows;
 }
 

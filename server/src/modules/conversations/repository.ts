@@ -28,7 +28,14 @@ export async function upsertDirectConversation(
     .executeTakeFirstOrThrow();
   await database
     .insertInto('conversationMembers')
-    .values(userIds.map(userId => ({ conversationId: id, userId, lastReadSequenceNumber: 0 })))
+    .values(
+      userIds.map(userId => ({
+        conversationId: id,
+        userId,
+        conversationType: 'direct',
+        lastReadSequenceNumber: 0,
+      })),
+    )
     .onConflict(conflict => conflict.doNothing())
     .execute();
   return id;
@@ -50,6 +57,7 @@ export async function insertMember(
     .insertInto('conversationMembers')
     .values({
       conversationId: conversation.id,
+      conversationType: conversation.type,
       userId,
       lastReadSequenceNumber: sql`coalesce((select last_sequence_number from conversations where id = ${conversation.id}), 0)`,
     })

@@ -41,3 +41,22 @@ it('omits a match that the player left', async () => {
 
   expect(await listMatches(player, 'upcoming')).toEqual([]);
 });
+
+it('orders a match by its new start after an edit', async () => {
+  const [movedMatch, otherMatch] = [
+    await createTestMatch(),
+    await createTestMatch({ startLocal: '2027-01-09T18:00' }),
+  ];
+  const [player] = await addTestPlayers(movedMatch.id, 1);
+  await sendRequest(`POST /matches/${otherMatch.id}/join`, { user: player });
+
+  await sendRequest(`PATCH /matches/${movedMatch.id}`, {
+    user: { id: movedMatch.organizerId },
+    body: { startLocal: '2027-01-10T18:00' },
+  });
+
+  expect(await listMatches(player, 'upcoming')).toMatchObject([
+    { id: otherMatch.id },
+    { id: movedMatch.id },
+  ]);
+});

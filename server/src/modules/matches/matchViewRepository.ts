@@ -5,6 +5,7 @@ import type { DatabaseContext } from '../../context';
 import type { DB } from '../../database/schema';
 import type { PageRequest, TimeCursor } from '../../http/paging';
 import { hasNoBlockBetween } from '../blocks/blockRule';
+import { buildTimelineClauses } from '../users/matchTimeline';
 import { IS_CURRENT_PARTICIPATION } from './participationRepository';
 import type { MatchRow } from './repository';
 
@@ -78,30 +79,21 @@ export function findVisibleMatch(
     .executeTakeFirst();
 }
 
-/** Upcoming matches come soonest first and include those in progress. Past matches come latest first. */
 export function findMatchesOfUser(
   context: DatabaseContext,
   { userId, period, now }: { userId: string; period: MyMatchesQuery['period']; now: Date },
   { after, rowLimit }: PageRequest<TimeCursor>,
 ): Promise<MatchViewRow[]> {
   const isUpcoming = period === 'upcoming';
-  const direction = isUpcoming ? 'asc' : 'desc';
-  let query = selectMatchViews(context, userId)
-    .where(sql<boolean>`participations.state <> 'removed'`)
-    .where(sql<Date>`start_utc + duration_min * interval '1 minute'`, isUpcoming ? '>' : '<=', now);
-  if (!isUpcoming) {
-    query = query.where(sql<boolean>`participations.state = 'confirmed'`);
-  }
-  if (after) {
-    query = query.where(
-      sql`(start_utc, matches.id)`,
-      isUpcoming ? '>' : '<',
-      sql`(${after.time}, ${after.id})`,
-    );
-  }
-  return query
-    .orderBy('startUtc', direction)
-    .orderBy('matches.id', direction)
-    .limit(rowLimit)
+  const { condition, order } = buildTimelineClauses({ isUpcoming, now, after });
+  return selectMatchViews(context, userId)
+    .where(
+      isUpcoming
+        ? sql<boolean>`participations.state <> 'removed'`
+        : sql<boolean>`participations.state = 'confirmed'`,
+    )
+    .where(condition)
+    .orderBy(order)
+    .limit(sql.lit(rowLimit))
     .execute();
 }

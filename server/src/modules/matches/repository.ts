@@ -74,11 +74,18 @@ export function lockUpcomingMatchesOfUser(
     .execute();
 }
 
-export function updateMatch(
+export async function updateMatch(
   { database }: DatabaseContext,
   matchId: string,
   changes: Updateable<Matches>,
 ): Promise<MatchRow> {
+  if (changes.startUtc) {
+    await database
+      .updateTable('participations')
+      .set({ matchStartUtc: changes.startUtc })
+      .where('matchId', '=', matchId)
+      .execute();
+  }
   return database
     .updateTable('matches')
     .set(changes)

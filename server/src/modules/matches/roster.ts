@@ -64,6 +64,7 @@ export async function addParticipation(
 ): Promise<ParticipationRow> {
   const participation = await insertParticipation(transaction, {
     matchId: match.id,
+    matchStartUtc: match.startUtc,
     userId: user.id,
     state,
     position: user.position,
