@@ -11,6 +11,7 @@ import { sql } from 'kysely';
 import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 
 import { startProductionServer } from '../../dev/server/productionServer';
+import { startSmtpServer } from '../../dev/server/smtpServer';
 import {
   addTestPlayers,
   context,
@@ -23,7 +24,6 @@ import {
   setUpTestServer,
 } from '../server';
 import { openSocket } from '../server/TestSocket';
-import { startSmtpServer } from './smtpServer';
 
 const APPLICATION_NAME = 'server_under_test';
 

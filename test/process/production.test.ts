@@ -8,7 +8,7 @@ import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/server/databaseAdmin';
 import { getDevEnvironment } from '../../dev/server/environment';
 import { startProductionServer, type ProductionServer } from '../../dev/server/productionServer';
-import { startSmtpServer } from './smtpServer';
+import { startSmtpServer } from '../../dev/server/smtpServer';
 
 const databaseUrl = await createTemporaryDatabase('test');
 const smtpServer = await startSmtpServer();

@@ -8,7 +8,7 @@ import { createTestSession } from './fixtures';
 import { server } from './testServer';
 
 /** A client of the real server's /ws that records every frame. */
-export class TestSocket {
+class TestSocket {
   readonly frames = [];
   readonly socket: WebSocket;
   readonly closeCode: Promise<number>;

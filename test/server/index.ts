@@ -4,7 +4,7 @@ import { context, startTestServer, stopTestServer, type TestServerOptions } from
 
 export { CITY_IDS } from '../cityIds';
 export * from './fixtures';
-export { context, server } from './testServer';
+export { context } from './testServer';
 
 /** Call once at the top of a test file. The file's tests share the database; the clock is reset for each. */
 export function setUpTestServer(options?: TestServerOptions) {

@@ -4,14 +4,24 @@ import { text } from 'node:stream/consumers';
 
 import { SMTPServer } from 'smtp-server';
 
-export async function startSmtpServer(port = 0) {
+interface LocalSmtpServer {
+  url: string;
+  /** Each received message, with its headers. */
+  messages: string[];
+  closeServer: () => Promise<void>;
+}
+
+/** Receives the built server's mail in tests and benchmarks. */
+export async function startSmtpServer(port = 0): Promise<LocalSmtpServer> {
   const messages: string[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    async onData(stream, _session, acceptMessage) {
-      messages.push(await text(stream));
-      acceptMessage();
+    onData(stream, _session, acceptMessage) {
+      text(stream).then(message => {
+        messages.push(message);
+        acceptMessage();
+      }, acceptMessage);
     },
   });
   await once(smtpServer.listen(port, '127.0.0.1'), 'listening');
