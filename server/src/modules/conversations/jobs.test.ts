@@ -1,29 +1,22 @@
-import { randomBytes } from 'node:crypto';
-
 import { expect, it } from 'vitest';
 
 import {
   context,
   createTestDirectChat,
   readTestMessage,
+  registerTestDevice,
   runDueJobs,
   sendRequest,
   sendTestMessage,
   setUpTestServer,
 } from '../../../../test/server';
+import { deleteMessage } from './messages';
 
 setUpTestServer();
 
 async function createChatWithDevice() {
   const chat = await createTestDirectChat();
-  const token = randomBytes(32).toString('hex');
-  await sendRequest('PUT /me/device', {
-    user: chat.recipient,
-    body: {
-      deviceToken: { platform: 'ios', token, environment: 'production' },
-      uses24HourClock: false,
-    },
-  });
+  const { token } = await registerTestDevice(chat.recipient.id, 'ios');
 
   async function deliverPushes() {
     context.clock.advanceTime({ seconds: 3 });
@@ -72,4 +65,15 @@ it('pushes nothing to a member who muted the conversation', async () => {
   await sendTestMessage(sender.id, conversationId);
 
   expect(await deliverPushes()).toEqual([]);
+});
+
+it('withdraws the queued push of a deleted message', async () => {
+  const { conversationId, sender, recipient, deliverPushes } = await createChatWithDevice();
+  const { headers } = await registerTestDevice(recipient.id, 'android');
+  const message = await sendTestMessage(sender.id, conversationId);
+  await deliverPushes();
+
+  await deleteMessage(context, sender.id, message.id);
+
+  expect((await sendRequest('POST /me/device/poll', { headers })).body.items).toEqual([]);
 });

@@ -67,19 +67,17 @@ async function changeVisibility(
   transaction: TransactionContext,
   messageId: string,
   changes: Partial<Pick<MessageRow, 'hidden' | 'isDeleted' | 'body'>>,
-): Promise<MessageRow | undefined> {
+): Promise<void> {
   const message = await updateMessage(transaction, messageId, changes);
-  if (message) {
-    const { conversationId, authorId, hidden, isDeleted } = message;
-    transaction.publishEvent({
-      type: 'message.hidden',
-      conversationId,
-      messageId,
-      authorId,
-      hidden: hidden || isDeleted,
-    });
+  if (!message) {
+    return;
   }
-  return message;
+  const { conversationId, authorId } = message;
+  const hidden = message.hidden || message.isDeleted;
+  transaction.publishEvent({ type: 'message.hidden', conversationId, messageId, authorId, hidden });
+  if (hidden) {
+    await withdrawPushes(transaction, authorId, conversationId);
+  }
 }
 
 /** For moderation. */
@@ -88,10 +86,7 @@ export async function setMessageHidden(
   messageId: string,
   hidden: boolean,
 ): Promise<void> {
-  const message = await changeVisibility(transaction, messageId, { hidden });
-  if (message && hidden) {
-    await withdrawPushes(transaction, message.authorId, message.conversationId);
-  }
+  await changeVisibility(transaction, messageId, { hidden });
 }
 
 export async function deleteMessage(

@@ -4,7 +4,11 @@ import {
   addTestPlayers,
   context,
   createTestMatch,
+  createTestUpload,
+  listMediaFiles,
   listTestNotifications,
+  runDueJobs,
+  sendTestMessage,
   setServerTime,
   setUpTestServer,
 } from '../../../../test/server';
@@ -27,6 +31,17 @@ it('erases a match that has no other players', async () => {
   await expect(getMatchDetail(context, match.organizerId, match.id)).rejects.toMatchObject({
     code: 'not_found',
   });
+});
+
+it('removes the files in the chat of an erased match', async () => {
+  const { id, organizerId, chatId } = await createTestMatch();
+  const photo = await createTestUpload(organizerId);
+  await sendTestMessage(organizerId, chatId, { attachmentIds: [photo.id] });
+
+  await deleteMatch(context, organizerId, id);
+  await runDueJobs();
+
+  expect(await listMediaFiles()).toEqual([]);
 });
 
 it('cancels a match that has players, and notifies them once after a repeat', async () => {

@@ -2,6 +2,7 @@ import type { MatchDetail } from '@sidefoot/api-contract';
 
 import type { ServiceContext } from '../../context';
 import { runTransaction, type TransactionContext } from '../../database/transaction';
+import { deleteChatAttachments } from '../media/service';
 import { notifyUsers } from '../notifications/service';
 import { getMatchDetail } from './getMatchDetail';
 import { assertMatchUpcoming, lockOwnMatch } from './lockUpcomingMatch';
@@ -13,6 +14,7 @@ import { deleteMatchRow, updateMatch, type MatchRow } from './repository';
 export async function cancelMatch(transaction: TransactionContext, match: MatchRow): Promise<void> {
   const playerIds = await findOtherPlayerIds(transaction, match);
   if (playerIds.length === 0) {
+    await deleteChatAttachments(transaction, match.id);
     await deleteMatchRow(transaction, match.id);
   } else {
     await updateMatch(transaction, match.id, { cancelledAt: transaction.clock.now() });

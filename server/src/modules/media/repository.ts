@@ -89,6 +89,19 @@ export function deleteAttachmentRows(
     .execute();
 }
 
+export function deleteChatAttachmentRows(
+  { database }: DatabaseContext,
+  conversationId: string,
+): Promise<{ id: string }[]> {
+  return database
+    .deleteFrom('attachments')
+    .using('messages')
+    .whereRef('messages.id', '=', 'attachments.parentId')
+    .where('conversationId', '=', conversationId)
+    .returning('attachments.id')
+    .execute();
+}
+
 export function deleteUnattachedRows(
   { database }: DatabaseContext,
   createdBefore: Date,

@@ -5,6 +5,7 @@ import type { TransactionContext } from '../../database/transaction';
 import { createFieldError } from '../../http/ApiError';
 import {
   deleteAttachmentRows,
+  deleteChatAttachmentRows,
   setAttachmentParent,
   type AttachmentParent,
   type AttachmentSummaryRow,
@@ -75,4 +76,15 @@ export async function deleteAttachments(
   filter: AttachmentParent | { ownerId: string },
 ): Promise<void> {
   await scheduleFileRemoval(transaction, await deleteAttachmentRows(transaction, filter));
+}
+
+/** Call it before a conversation is erased: parentId has no foreign key to cascade through. */
+export async function deleteChatAttachments(
+  transaction: TransactionContext,
+  conversationId: string,
+): Promise<void> {
+  await scheduleFileRemoval(
+    transaction,
+    await deleteChatAttachmentRows(transaction, conversationId),
+  );
 }
