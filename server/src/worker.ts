@@ -12,6 +12,7 @@ import { pushUnreadMessages } from './modules/conversations/jobs';
 import { publishMatchCompletion, sendMatchReminder } from './modules/matches/jobs';
 import { deleteUnattachedUploads, removeAttachmentFiles } from './modules/media/jobs';
 import {
+  deleteExpiredNotifications,
   deleteExpiredPushes,
   deliverNotification,
   emailNotification,
@@ -25,6 +26,7 @@ const RESTART_DELAY_MS = 1000;
 export const JOB_HANDLERS: JobHandlers = {
   deleteExpiredCredentials,
   deleteExpiredIdempotencyKeys,
+  deleteExpiredNotifications,
   deleteExpiredPushes,
   deleteUnattachedUploads,
   deliverNotification,
@@ -42,6 +44,7 @@ export const JOB_HANDLERS: JobHandlers = {
 const HOURLY_JOBS: JobName[] = [
   'deleteExpiredCredentials',
   'deleteExpiredIdempotencyKeys',
+  'deleteExpiredNotifications',
   'deleteExpiredPushes',
   'deleteUnattachedUploads',
 ];

@@ -11,6 +11,7 @@ const ABANDONED_JOB_TIMEOUT_MINUTES = 5;
 export interface JobPayloads {
   deleteExpiredCredentials: object;
   deleteExpiredIdempotencyKeys: object;
+  deleteExpiredNotifications: object;
   deleteExpiredPushes: object;
   deleteUnattachedUploads: object;
   deliverNotification: { notificationId: string };

@@ -44,6 +44,7 @@ export const APP_URL_SCHEME = 'sidefoot';
 /** A web link is the server's URL, this prefix and a deep link path. */
 export const WEB_LINK_PREFIX = '/open';
 export const MAX_EXACT_NOTIFICATION_COUNT = 99;
+export const NOTIFICATION_TTL_DAYS = 90;
 
 // Allowances
 export const FREE_JOINS_PER_MONTH = 5;

@@ -13,6 +13,7 @@ create table notifications (
   created_at timestamptz not null
 );
 create index notifications_user_index on notifications (user_id, sequence_number);
+create index notifications_created_index on notifications (created_at);
 create index notifications_unread_index on notifications (user_id, sequence_number) where not is_read;
 create unique index notifications_unique_key_index on notifications (user_id, unique_key)
   where unique_key is not null;

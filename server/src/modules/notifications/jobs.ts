@@ -1,4 +1,5 @@
-import { WEB_LINK_PREFIX } from '@sidefoot/api-contract';
+import { NOTIFICATION_TTL_DAYS, WEB_LINK_PREFIX } from '@sidefoot/api-contract';
+import { subDays } from 'date-fns/subDays';
 
 import type { ServiceContext } from '../../context';
 import { enqueueJob, type JobPayloads } from '../../database/jobQueue';
@@ -6,7 +7,7 @@ import { findUser } from '../users/service';
 import { DELIVERY_RULES, renderBody } from './content';
 import { getNotificationPrefs } from './prefsRepository';
 import { pushToUsers } from './push';
-import { findNotification } from './repository';
+import { deleteNotificationsCreatedBefore, findNotification } from './repository';
 
 export { deleteExpiredPushes } from './devices';
 export { retryPush } from './push';
@@ -60,4 +61,11 @@ export async function emailNotification(
       'We email urgent changes when a notification may not reach your phone in time. You can turn them off in the app’s settings.',
     ].join('\n\n'),
   });
+}
+
+export function deleteExpiredNotifications(context: ServiceContext): Promise<void> {
+  return deleteNotificationsCreatedBefore(
+    context,
+    subDays(context.clock.now(), NOTIFICATION_TTL_DAYS),
+  );
 }

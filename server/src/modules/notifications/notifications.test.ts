@@ -11,6 +11,7 @@ import {
 } from '../../../../test/server';
 import { connectUser } from '../../../../test/server/TestSocket';
 import { updateUser } from '../users/repository';
+import { deleteExpiredNotifications } from './jobs';
 
 setUpTestServer();
 
@@ -81,4 +82,15 @@ it('sends notification.new to the recipient', async () => {
 
   const [{ id }] = await listTestNotifications(user.id);
   expect(await socket.waitForPayload('notification.new')).toEqual({ notificationId: id });
+});
+
+it('deletes only the notifications that are older than 90 days', async () => {
+  await notifyTestUser(user.id, { title: '91 days old' });
+  context.clock.advanceTime({ days: 2 });
+  await notifyTestUser(user.id, { title: '89 days old' });
+  context.clock.advanceTime({ days: 89 });
+
+  await deleteExpiredNotifications(context);
+
+  expect(await listTestNotifications(user.id)).toMatchObject([{ title: '89 days old' }]);
 });

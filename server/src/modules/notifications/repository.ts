@@ -132,3 +132,10 @@ export async function deleteNotificationsOfUser(
 ): Promise<void> {
   await database.deleteFrom('notifications').where('userId', '=', userId).execute();
 }
+
+export async function deleteNotificationsCreatedBefore(
+  { database }: DatabaseContext,
+  time: Date,
+): Promise<void> {
+  await database.deleteFrom('notifications').where('createdAt', '<', time).execute();
+}

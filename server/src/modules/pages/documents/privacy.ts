@@ -1,3 +1,5 @@
+import { NOTIFICATION_TTL_DAYS } from '@sidefoot/api-contract';
+
 import type { LegalDocument } from '../legalPage';
 import { DELETION_EFFECT_SECTIONS } from './accountDeletion';
 
@@ -51,7 +53,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     {
       heading: 'How long we keep it',
       paragraphs: [
-        'We keep your data while you have an account. Sign-in codes are removed within hours, and uploads you never sent after a day. Your phone keeps recent matches and chats for 7 days so that you can read them offline. Signing out clears them.',
+        `We keep your data while you have an account. Sign-in codes are removed within hours, uploads you never sent after a day, and notifications after ${NOTIFICATION_TTL_DAYS} days. Your phone keeps recent matches and chats for 7 days so that you can read them offline. Signing out clears them.`,
       ],
     },
     ...DELETION_EFFECT_SECTIONS,
