@@ -18,6 +18,7 @@ import {
   emailNotification,
   retryPush,
 } from './modules/notifications/jobs';
+import { emailOpenItemCount } from './modules/reports/jobs';
 import { sendMatchAlerts } from './modules/savedSearches/jobs';
 
 const WORKER_CONCURRENCY = 4;
@@ -31,6 +32,7 @@ export const JOB_HANDLERS: JobHandlers = {
   deleteUnattachedUploads,
   deliverNotification,
   emailNotification,
+  emailOpenItemCount,
   publishMatchCompletion,
   pushUnreadMessages,
   removeAttachmentFiles,

@@ -16,6 +16,7 @@ export interface JobPayloads {
   deleteUnattachedUploads: object;
   deliverNotification: { notificationId: string };
   emailNotification: { notificationId: string };
+  emailOpenItemCount: object;
   publishMatchCompletion: { matchId: string };
   pushUnreadMessages: { conversationId: string };
   removeAttachmentFiles: { attachmentIds: string[] };

@@ -11,6 +11,7 @@ import { ApiError } from '../../http/ApiError';
 import { createResourceOnce, type IdempotencyKey } from '../../http/idempotency';
 import { copyAttachments } from '../media/copyAttachments';
 import { lockUser } from '../users/service';
+import { scheduleStaffMail } from './jobs';
 import { findOpenReporterIds, getReport, insertReport, upsertOpenItem } from './repository';
 import { setItemHidden } from './setItemHidden';
 import { findTargetContent, type TargetContent } from './targetRepository';
@@ -74,6 +75,7 @@ async function addReport(
     await setItemHidden(transaction, item, true);
   }
   await copyAttachments(transaction, target.targetId, { parentType: 'report', parentId: item.id });
+  await scheduleStaffMail(transaction);
   return report.id;
 }
 

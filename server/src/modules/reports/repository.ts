@@ -34,6 +34,15 @@ export async function updateItem(
   await database.updateTable('reportedItems').set(changes).where('id', '=', itemId).execute();
 }
 
+export async function countOpenItems({ database }: DatabaseContext): Promise<number> {
+  const { itemCount } = await database
+    .selectFrom('reportedItems')
+    .select(eb => eb.fn.countAll<number>().as('itemCount'))
+    .where('state', '=', sql.lit('open' as const))
+    .executeTakeFirstOrThrow();
+  return itemCount;
+}
+
 export function insertReport(
   { database }: DatabaseContext,
   report: Insertable<Reports>,
