@@ -56,7 +56,7 @@ export const messagePageSchema = createPageSchema(messageSchema).extend({
 });
 export type MessagePage = z.infer<typeof messagePageSchema>;
 
-export const conversationSchema = z.object({
+const conversationSchema = z.object({
   id: z.string(),
   type: conversationTypeSchema,
   matchId: z.string().nullable(),
@@ -80,6 +80,12 @@ export const conversationSchema = z.object({
   isReadOnly: z.boolean(),
 });
 export type Conversation = z.infer<typeof conversationSchema>;
+
+/** Stops at MAX_MEMBER_IDS, and omits the members who blocked the requesting user. */
+export const memberIdsSchema = z.array(z.string());
+
+export const conversationDetailSchema = conversationSchema.extend({ memberIds: memberIdsSchema });
+export type ConversationDetail = z.infer<typeof conversationDetailSchema>;
 
 export const conversationPageSchema = createPageSchema(conversationSchema);
 

@@ -16,10 +16,10 @@ import {
   GROUP_NAME_LENGTH,
   POST_BODY_LENGTH,
 } from './constants';
-import { authorSchema } from './conversations';
+import { authorSchema, memberIdsSchema } from './conversations';
 import { attachmentIdsSchema, attachmentSchema } from './media';
 
-export const groupSchema = z.object({
+const groupSchema = z.object({
   id: z.string(),
   name: z.string(),
   cityId: z.string(),
@@ -32,6 +32,9 @@ export const groupSchema = z.object({
   viewerRole: z.enum(['owner', 'member', 'removed']).nullable(),
 });
 export type Group = z.infer<typeof groupSchema>;
+
+export const groupDetailSchema = groupSchema.extend({ memberIds: memberIdsSchema });
+export type GroupDetail = z.infer<typeof groupDetailSchema>;
 
 export const groupPageSchema = createPageSchema(groupSchema);
 

@@ -62,6 +62,8 @@ export const INSIGHTS_MONTH_COUNT = 6;
 // Chat and media
 export const MESSAGE_BODY_LENGTH: Range = { min: 0, max: 2000 };
 export const MAX_UNREAD_COUNT = 100;
+/** A group has no size limit, so memberIds stops at this count. */
+export const MAX_MEMBER_IDS = 100;
 export const MAX_ATTACHMENTS = 4;
 export const MAX_UPLOAD_MEGABYTES = 10;
 export const MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024;

@@ -114,3 +114,11 @@ it('lets the owner find and remove a member whom they blocked', async () => {
 
   expect((await sendRequest(`GET /groups/${groupId}`, { user })).body.viewerRole).toBe('removed');
 });
+
+it.each(['groups', 'conversations'])('omits the blocker from memberIds under /%s', async path => {
+  await createTestBlock(other.id, user.id);
+
+  const response = await sendRequest(`GET /${path}/${groupId}`, { user });
+
+  expect(response.body.memberIds).toEqual([owner.id, user.id].sort());
+});

@@ -118,3 +118,14 @@ it('counts a new message as unread after a read position beyond the last message
 
   expect(await getUnreadCounts(context, recipient.id)).toMatchObject({ direct: 1 });
 });
+
+it('lists both users in the memberIds of a direct conversation', async () => {
+  const [user, peer] = [await createTestUser(), await createTestUser()];
+
+  const response = await sendRequest('POST /conversations/direct', {
+    user,
+    body: { userId: peer.id },
+  });
+
+  expect(response.body.memberIds).toEqual([user.id, peer.id].sort());
+});

@@ -1,6 +1,7 @@
 import {
   CONVERSATION_TYPES,
   type Conversation,
+  type ConversationDetail,
   type InboxQuery,
   type Page,
   type UnreadCounts,
@@ -30,6 +31,7 @@ import {
 import { getMemberAccess } from './members';
 import {
   advanceReadPosition,
+  findVisibleMemberIds,
   updateMemberMute,
   upsertDirectConversation,
   type MemberKey,
@@ -48,7 +50,7 @@ function toConversation(row: ConversationRow): Conversation {
 export async function getConversation(
   context: ServiceContext,
   member: MemberKey,
-): Promise<Conversation> {
+): Promise<ConversationDetail> {
   const row = await findConversation(context, member, context.clock.now());
   if (!row) {
     throw new ApiError(
@@ -57,7 +59,8 @@ export async function getConversation(
       { userMessage: 'This chat is no longer available to you.' },
     );
   }
-  return toConversation(row);
+  const memberIds = await findVisibleMemberIds(context, member.userId, row.id);
+  return { ...toConversation(row), memberIds };
 }
 
 /** One list: the chats of upcoming matches, then those of past ones. */
@@ -118,7 +121,7 @@ export async function openDirectConversation(
   context: ServiceContext,
   userId: string,
   peerId: string,
-): Promise<Conversation> {
+): Promise<ConversationDetail> {
   const conversationId = await runTransaction(context, async transaction => {
     await lockPlayer(transaction, userId);
     const peer = await getUser(transaction, peerId);
@@ -135,7 +138,7 @@ export async function setConversationMuted(
   context: ServiceContext,
   member: MemberKey,
   isMuted: boolean,
-): Promise<Conversation> {
+): Promise<ConversationDetail> {
   await updateMemberMute(context, member, isMuted);
   const conversation = await getConversation(context, member);
   await publishEvents(context, [{ type: 'conversation.changed', ...member }]);

@@ -4,7 +4,11 @@ import { ApiError } from '../../http/ApiError';
 import { findMemberAccess, type MemberAccess } from './inboxRepository';
 import { insertMember, type MemberKey } from './repository';
 
-export { deleteMember as removeChatMember, updateChatTitle } from './repository';
+export {
+  deleteMember as removeChatMember,
+  findVisibleMemberIds,
+  updateChatTitle,
+} from './repository';
 
 /** The chat of a match has the match's id, and is created with its first member. */
 export async function addMatchChatMember(

@@ -1,7 +1,9 @@
+import { MAX_MEMBER_IDS } from '@sidefoot/api-contract';
 import { sql, type Insertable, type Selectable } from 'kysely';
 
 import type { DatabaseContext } from '../../context';
 import type { Conversations } from '../../database/schema';
+import { getPlayerVisibility } from '../blocks/playerVisibility';
 
 type SequenceNumbers = Pick<
   Selectable<Conversations>,
@@ -63,6 +65,22 @@ export async function insertMember(
     })
     .onConflict(conflict => conflict.doNothing())
     .execute();
+}
+
+export async function findVisibleMemberIds(
+  { database }: DatabaseContext,
+  viewerId: string,
+  conversationId: string,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('conversationMembers')
+    .select('userId')
+    .where('conversationId', '=', conversationId)
+    .where(getPlayerVisibility(viewerId, sql.ref('userId')), '<>', 'anonymous')
+    .orderBy('userId')
+    .limit(sql.lit(MAX_MEMBER_IDS))
+    .execute();
+  return rows.map(row => row.userId);
 }
 
 export async function deleteMember(

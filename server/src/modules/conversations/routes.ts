@@ -1,6 +1,6 @@
 import {
+  conversationDetailSchema,
   conversationPageSchema,
-  conversationSchema,
   directConversationBodySchema,
   idParamsSchema,
   inboxQuerySchema,
@@ -41,13 +41,13 @@ export function registerConversationRoutes(server: ApiServer, context: ServiceCo
 
   server.post(
     '/conversations/direct',
-    { schema: { body: directConversationBodySchema, response: { 200: conversationSchema } } },
+    { schema: { body: directConversationBodySchema, response: { 200: conversationDetailSchema } } },
     request => openDirectConversation(context, request.userId, request.body.userId),
   );
 
   server.get(
     '/conversations/:id',
-    { schema: { params: idParamsSchema, response: { 200: conversationSchema } } },
+    { schema: { params: idParamsSchema, response: { 200: conversationDetailSchema } } },
     request => getConversation(context, getMemberKey(request)),
   );
 
@@ -57,7 +57,7 @@ export function registerConversationRoutes(server: ApiServer, context: ServiceCo
       schema: {
         params: idParamsSchema,
         body: muteBodySchema,
-        response: { 200: conversationSchema },
+        response: { 200: conversationDetailSchema },
       },
     },
     request => setConversationMuted(context, getMemberKey(request), request.body.isMuted),

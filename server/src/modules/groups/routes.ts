@@ -1,10 +1,10 @@
 import {
   createGroupBodySchema,
   editGroupBodySchema,
+  groupDetailSchema,
   groupMemberPageSchema,
   groupMemberParamsSchema,
   groupPageSchema,
-  groupSchema,
   groupSearchQuerySchema,
   idParamsSchema,
   pageQuerySchema,
@@ -13,7 +13,7 @@ import {
 import type { ServiceContext } from '../../context';
 import type { ApiServer } from '../../http/ApiServer';
 import { getIdempotencyKey } from '../../http/idempotency';
-import { createGroup, editGroup, getGroup, searchGroups } from './groups';
+import { createGroup, editGroup, getGroupDetail, searchGroups } from './groups';
 import { joinGroup, leaveGroup, listMembers, removeMember } from './members';
 
 export function registerGroupRoutes(server: ApiServer, context: ServiceContext): void {
@@ -27,17 +27,17 @@ export function registerGroupRoutes(server: ApiServer, context: ServiceContext):
 
   server.post(
     '/groups',
-    { schema: { body: createGroupBodySchema, response: { 200: groupSchema } } },
+    { schema: { body: createGroupBodySchema, response: { 200: groupDetailSchema } } },
     request => createGroup(context, request.userId, request.body, getIdempotencyKey(request)),
   );
 
-  server.get('/groups/:id', { schema: { params, response: { 200: groupSchema } } }, request =>
-    getGroup(context, request.userId, request.params.id),
+  server.get('/groups/:id', { schema: { params, response: { 200: groupDetailSchema } } }, request =>
+    getGroupDetail(context, request.userId, request.params.id),
   );
 
   server.put(
     '/groups/:id',
-    { schema: { params, body: editGroupBodySchema, response: { 200: groupSchema } } },
+    { schema: { params, body: editGroupBodySchema, response: { 200: groupDetailSchema } } },
     request => editGroup(context, request.userId, request.params.id, request.body),
   );
 
