@@ -9,6 +9,7 @@ import { registerErrorHandlers, sendErrorResponse } from './http/errorHandler';
 import { registerHealthRoutes } from './http/healthRoutes';
 import { registerJsonParser } from './http/jsonParser';
 import { registerOpenApi } from './http/openApi';
+import { registerPostingFilter } from './http/postingFilter';
 import { registerAccountRoutes } from './modules/account/routes';
 import { registerAuthRoutes } from './modules/auth/routes';
 import { registerBillingRoutes } from './modules/billing/routes';
@@ -56,6 +57,7 @@ export async function buildServer(context: ServiceContext): Promise<FastifyInsta
   registerJsonParser(server);
   await server.register(helmet);
   await registerAccessControl(server, context);
+  registerPostingFilter(server);
   await registerOpenApi(server);
   registerHealthRoutes(server, context, eventSubscriber);
   await registerRealtime(server, context, eventSubscriber);

@@ -32,6 +32,11 @@ export const ERROR_DEFINITIONS = {
     message: 'Resource does not exist or is not visible to the user',
     userMessage: 'This is no longer available.',
   },
+  objectionable_text: {
+    status: 400,
+    message: 'Field contains a slur',
+    userMessage: 'This includes a word that our community standards don’t allow. Please reword it.',
+  },
   request_too_large: {
     status: 413,
     message: 'Request body exceeds the size limit',
