@@ -40,12 +40,15 @@ const apnsServer = createServer(async (request, response) => {
   }
 }).on('session', session => sessions.push(session));
 await once(apnsServer.listen(0, '127.0.0.1'), 'listening');
-const origin = `http://127.0.0.1:${(apnsServer.address() as AddressInfo).port}`;
+const { port } = apnsServer.address() as AddressInfo;
+const origin = `http://127.0.0.1:${port}`;
 
-afterAll(() => {
+async function stopApnsServer() {
   sessions.forEach(session => session.destroy());
-  apnsServer.close();
-});
+  await once(apnsServer.close(), 'close');
+}
+
+afterAll(stopApnsServer);
 
 beforeEach(async () => {
   const pushSender = new ApnsPushSender({
@@ -199,6 +202,17 @@ it('retries after a dropped connection', async () => {
   await deliverNotification();
 
   expect(await countRequestsAfter(10)).toBe(2);
+});
+
+it('delivers a push once when APNs returns after refusing connections', async () => {
+  await stopApnsServer();
+  await deliverNotification();
+  expect(await countRequestsAfter(10)).toBe(0);
+
+  await once(apnsServer.listen(port, '127.0.0.1'), 'listening');
+
+  expect(await countRequestsAfter(20)).toBe(1);
+  expect(await countRequestsAfter(3600)).toBe(1);
 });
 
 it('emails an urgent notification that APNs did not accept', async () => {
