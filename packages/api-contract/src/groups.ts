@@ -94,7 +94,11 @@ export const postSchema = z.object({
 });
 export type Post = z.infer<typeof postSchema>;
 
-export const postPageSchema = createPageSchema(postSchema);
+/** firstComments is the start of the post's comment list. */
+const feedPostSchema = postSchema.extend({ firstComments: z.array(commentSchema) });
+export type FeedPost = z.infer<typeof feedPostSchema>;
+
+export const feedPageSchema = createPageSchema(feedPostSchema);
 
 export const createPostBodySchema = z
   .object({

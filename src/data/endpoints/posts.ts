@@ -2,13 +2,18 @@ import type {
   Comment,
   CreateCommentBody,
   CreatePostBody,
+  FeedPost,
   Page,
   Post,
 } from '@sidefoot/api-contract';
 
 import type { ApiClient } from '../api/ApiClient';
 
-export function fetchPosts(api: ApiClient, groupId: string, cursor?: string): Promise<Page<Post>> {
+export function fetchPosts(
+  api: ApiClient,
+  groupId: string,
+  cursor?: string,
+): Promise<Page<FeedPost>> {
   return api.request('GET', `/groups/${groupId}/posts`, { query: { cursor } });
 }
 

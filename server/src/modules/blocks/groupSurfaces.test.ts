@@ -45,6 +45,16 @@ describe.each(BLOCK_DIRECTIONS)('when the user is $role', ({ createBlock }) => {
     expect((await sendRequest(`GET /posts/${post.id}`, { user })).body.commentCount).toBe(0);
   });
 
+  it('omits the other’s comments from the feed', async () => {
+    await createTestComment(other.id, (await createTestPost(owner.id, groupId)).id);
+
+    await createBlock(user, other);
+
+    expect((await sendRequest(`GET /groups/${groupId}/posts`, { user })).body.items).toMatchObject([
+      { firstComments: [] },
+    ]);
+  });
+
   it('omits the other’s reactions to a post', async () => {
     const post = await createTestPost(owner.id, groupId);
     await reactAsOther(post.id);

@@ -65,6 +65,23 @@ export function findVisibleComments(
     .execute();
 }
 
+export async function findFirstComments(
+  context: DatabaseContext,
+  viewerId: string,
+  postIds: string[],
+  countPerPost: number,
+): Promise<CommentRow[]> {
+  const firstComments = selectVisibleComments(context, viewerId)
+    .where('postId', '=', sql.ref<string>('post.id'))
+    .orderBy('threadNumber')
+    .orderBy('sequenceNumber')
+    .limit(sql.lit(countPerPost));
+  const { rows } = await sql<CommentRow>`
+    select comment.* from unnest(${postIds}::uuid[]) as post (id), lateral ${firstComments} as comment
+    order by thread_number, sequence_number`.execute(context.database);
+  return rows;
+}
+
 export function insertComment(
   { database }: DatabaseContext,
   comment: Insertable<Comments>,

@@ -25,7 +25,7 @@ const NOTIFICATION_TEXTS = {
   comment_replied: ' replied to your comment.',
 };
 
-function toComment(row: CommentRow): Comment {
+export function toComment(row: CommentRow): Comment {
   return { ...row, createdAt: row.createdAt.toISOString() };
 }
 

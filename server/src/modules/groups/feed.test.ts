@@ -34,6 +34,20 @@ it('shows the feed, newest first, to a user who is not a member', async () => {
   ]);
 });
 
+it('gives each post of the feed its first three comments in thread order', async () => {
+  const { groupId, postId, member } = await createGroupWithPost();
+  const first = await createTestComment(member.id, postId, { body: 'First' });
+  await createTestComment(member.id, postId, { body: 'Second' });
+  await createTestComment(member.id, postId, { body: 'Third' });
+  await createTestComment(member.id, postId, { body: 'Reply', parentCommentId: first.id });
+  await createTestPost(member.id, groupId);
+
+  expect(await listItems(`/groups/${groupId}/posts`, member)).toMatchObject([
+    { firstComments: [] },
+    { firstComments: [{ body: 'First' }, { body: 'Reply' }, { body: 'Second' }] },
+  ]);
+});
+
 it.each([
   ['POST /groups/:groupId/posts', { body: 'Hello' }],
   ['POST /posts/:postId/comments', { body: 'Hello' }],

@@ -3,9 +3,9 @@ import {
   commentSchema,
   createCommentBodySchema,
   createPostBodySchema,
+  feedPageSchema,
   idParamsSchema,
   pageQuerySchema,
-  postPageSchema,
   postSchema,
   reactionBodySchema,
 } from '@sidefoot/api-contract';
@@ -14,14 +14,15 @@ import type { ServiceContext } from '../../context';
 import type { ApiServer } from '../../http/ApiServer';
 import { getIdempotencyKey } from '../../http/idempotency';
 import { createComment, deleteComment, listComments } from './comments';
-import { createPost, deletePost, getPost, listPosts, setPostReaction } from './posts';
+import { listPosts } from './feed';
+import { createPost, deletePost, getPost, setPostReaction } from './posts';
 
 export function registerFeedRoutes(server: ApiServer, context: ServiceContext): void {
   const params = idParamsSchema;
 
   server.get(
     '/groups/:id/posts',
-    { schema: { params, querystring: pageQuerySchema, response: { 200: postPageSchema } } },
+    { schema: { params, querystring: pageQuerySchema, response: { 200: feedPageSchema } } },
     request => listPosts(context, request.userId, request.params.id, request.query),
   );
 

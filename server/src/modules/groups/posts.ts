@@ -1,10 +1,9 @@
-import type { CreatePostBody, Page, PageQuery, Post } from '@sidefoot/api-contract';
+import type { CreatePostBody, Post } from '@sidefoot/api-contract';
 
 import type { ServiceContext } from '../../context';
 import { runTransaction, type TransactionContext } from '../../database/transaction';
 import { ApiError } from '../../http/ApiError';
 import { createResourceOnce, type IdempotencyKey } from '../../http/idempotency';
-import { createPage, numberCursorSchema, parsePageRequest } from '../../http/paging';
 import { attachUploads, deleteAttachments, toAttachment } from '../media/service';
 import { lockActiveUser } from '../users/service';
 import { getGroup } from './groups';
@@ -12,7 +11,6 @@ import type { GroupMemberKey } from './memberRepository';
 import { assertMember } from './members';
 import {
   deletePostRow,
-  findFeedPage,
   findVisiblePost,
   insertPost,
   lockPostRow,
@@ -21,7 +19,7 @@ import {
   type PostRow,
 } from './postRepository';
 
-function toPost(row: PostRow): Post {
+export function toPost(row: PostRow): Post {
   return {
     ...row,
     attachments: row.attachments.map(toAttachment),
@@ -72,17 +70,6 @@ export async function assertAuthorOrOwner(
   if (authorId !== userId && (await getGroup(context, userId, groupId)).viewerRole !== 'owner') {
     throw new ApiError('not_group_owner', { groupId });
   }
-}
-
-export async function listPosts(
-  context: ServiceContext,
-  viewerId: string,
-  groupId: string,
-  query: PageQuery,
-): Promise<Page<Post>> {
-  const pageRequest = parsePageRequest(numberCursorSchema, query);
-  const rows = await findFeedPage(context, viewerId, groupId, pageRequest);
-  return createPage(rows, pageRequest, { toItem: toPost, toCursor: row => row.sequenceNumber });
 }
 
 export async function createPost(

@@ -68,6 +68,31 @@ it('sends a comment as a reply after Reply is pressed', async () => {
   expect(page.items[1]).toMatchObject({ body: 'Count me in', parentCommentId: comment.id });
 });
 
+it('starts a reply from a comment in the feed', async () => {
+  const { groupId, owner, member } = await server.createTestGroup();
+  await server.createTestComment(owner.id, (await server.createTestPost(owner.id, groupId)).id);
+  await renderApp({ user: member });
+  openScreen('Group', { groupId });
+
+  await pressButton('Reply to Founder');
+
+  expect(await screen.findByRole('button', { name: 'Cancel reply' })).toBeOnTheScreen();
+});
+
+it('keeps the text that is typed while a comment is being sent', async () => {
+  const { groupId, member } = await server.createTestGroup();
+  const post = await server.createTestPost(member.id, groupId);
+  await renderApp({ user: member });
+  openScreen('Post', { postId: post.id });
+  await fillField('Write a comment', 'First.');
+  await pressButton('Send');
+
+  await fillField('Write a comment', 'First. Second');
+
+  await screen.findByText('1 comment');
+  expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('Second');
+});
+
 it('shows the post of another member while the feed is open', async () => {
   const { groupId, owner, member } = await server.createTestGroup();
   const { services } = await renderApp({ user: member });

@@ -16,6 +16,7 @@ interface ComposerProps {
   placeholder: string;
   text: string;
   maxLength: number;
+  autoFocus?: boolean;
   canSend: boolean;
   isSending?: boolean;
   reply?: QuoteProps & { id: string; onCancel: () => void };
@@ -31,6 +32,7 @@ export function Composer({
   placeholder,
   text,
   maxLength,
+  autoFocus,
   canSend,
   isSending,
   reply,
@@ -90,6 +92,7 @@ export function Composer({
             placeholder={placeholder}
             placeholderTextColor={colors.textSecondary}
             multiline
+            autoFocus={autoFocus}
             value={text}
             style={[inputStyles.text, styles.input]}
             onChangeText={onChangeText}

@@ -78,7 +78,7 @@ export type RootStackParamList = {
   Group: { groupId: string };
   GroupMembers: { groupId: string };
   NewPost: { groupId: string };
-  Post: { postId: string };
+  Post: { postId: string; focusesComposer?: boolean; replyToId?: string };
 
   // Matches
   MatchDetail: { matchId: string };

@@ -5,27 +5,31 @@ import { COMMENT_BODY_LENGTH } from '@sidefoot/api-contract/constants';
 import { Composer } from '@ui/shared/composer/Composer';
 import { useDraftText } from '@ui/shared/composer/useDraftText';
 import { useApiMutation } from '@ui/shared/hooks/useApiMutation';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
 interface CommentComposerProps {
   postId: string;
+  autoFocus?: boolean;
   replyTarget: Comment | undefined;
   onReplyEnd: () => void;
 }
 
 export function CommentComposer({
   postId,
+  autoFocus,
   replyTarget,
   onReplyEnd,
 }: CommentComposerProps): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useDraftText(postId);
   const [idempotencyKey, setIdempotencyKey] = useState(() => generateUuid());
+  const latestText = useRef(text);
 
   /** A key belongs to one text, so that only an unchanged retry counts as a repeat. */
   function changeText(nextText: string): void {
+    latestText.current = nextText;
     setText(nextText);
     setIdempotencyKey(generateUuid());
   }
@@ -37,7 +41,8 @@ export function CommentComposer({
       { body: text, parentCommentId: replyTarget?.id },
       idempotencyKey,
     );
-    changeText('');
+    // The user may have kept typing while the request was running.
+    changeText(latestText.current.replace(text, '').trimStart());
     onReplyEnd();
   });
 
@@ -45,6 +50,7 @@ export function CommentComposer({
     <Composer
       placeholder={t('groups.comment.placeholder')}
       text={text}
+      autoFocus={autoFocus}
       maxLength={COMMENT_BODY_LENGTH.max}
       canSend={text.trim() !== ''}
       isSending={commentMutation.isPending}

@@ -25,9 +25,10 @@ interface PostCardProps {
   post: Post;
   canReact: boolean;
   onOpenMenu: () => void;
+  children?: ReactNode;
 }
 
-export function PostCard({ post, canReact, onOpenMenu }: PostCardProps): ReactNode {
+export function PostCard({ post, canReact, onOpenMenu, children }: PostCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
@@ -79,6 +80,7 @@ export function PostCard({ post, canReact, onOpenMenu }: PostCardProps): ReactNo
           </Row>
         </Touchable>
       </Row>
+      {children}
     </Card>
   );
 }

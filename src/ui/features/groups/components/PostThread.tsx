@@ -1,7 +1,7 @@
 import { fetchComments } from '@data/endpoints/posts';
 import { queryKeys } from '@data/query/queryKeys';
 import { isGroupMember } from '@domain/groups';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { Group, Post } from '@sidefoot/api-contract';
 import { EmptyState } from '@ui/shared/components/EmptyState';
 import { OfflineBanner } from '@ui/shared/components/OfflineBanner';
@@ -11,6 +11,7 @@ import { RowListSkeleton } from '@ui/shared/components/Skeleton';
 import { ComposerScreen } from '@ui/shared/composer/ComposerScreen';
 import { useServices } from '@ui/shared/context/ServicesContext';
 import { usePagedQuery } from '@ui/shared/hooks/usePagedQuery';
+import type { ScreenProps } from '@ui/shared/navigation/routes';
 import { spacing } from '@ui/shared/theme';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,18 +26,20 @@ import { PostCard } from './PostCard';
 export function PostThread({ post, group }: { post: Post; group: Group }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { replyToId, focusesComposer } = useRoute<ScreenProps<'Post'>['route']>().params;
   const { api } = useServices();
   const query = usePagedQuery({
     queryKey: queryKeys.comments(post.id),
     fetchPage: cursor => fetchComments(api, post.id, cursor),
   });
   const [menuTarget, setMenuTarget] = useState<MenuTarget>();
-  const [replyTargetId, setReplyTargetId] = useState<string>();
+  const [replyTargetId, setReplyTargetId] = useState(replyToId);
   const isMember = isGroupMember(group);
 
   const footer = isMember ? (
     <CommentComposer
       postId={post.id}
+      autoFocus={focusesComposer}
       replyTarget={query.data?.find(comment => comment.id === replyTargetId)}
       onReplyEnd={() => setReplyTargetId(undefined)}
     />

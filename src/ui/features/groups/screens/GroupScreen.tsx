@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ContentMenu, type MenuTarget } from '../components/ContentMenu';
+import { FeedComments } from '../components/FeedComments';
 import { FeedSkeleton } from '../components/FeedSkeleton';
 import { GroupIntro } from '../components/GroupIntro';
 import { GroupMenu } from '../components/GroupMenu';
@@ -63,7 +64,13 @@ export function GroupScreen({ route }: ScreenProps<'Group'>): ReactNode {
                   post={post}
                   canReact={isGroupMember(group)}
                   onOpenMenu={() => setMenuTarget({ type: 'post', content: post })}
-                />
+                >
+                  <FeedComments
+                    post={post}
+                    canComment={isGroupMember(group)}
+                    onOpenMenu={content => setMenuTarget({ type: 'comment', content })}
+                  />
+                </PostCard>
               </View>
             )}
           />

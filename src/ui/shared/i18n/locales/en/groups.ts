@@ -70,6 +70,7 @@ export const groups = {
     count_zero: 'Comment',
     count_one: '{{count}} comment',
     count_other: '{{count}} comments',
+    showAll: 'Show all {{commentCount}} comments',
     empty: 'No comments yet',
     placeholder: 'Write a comment',
     reply: 'Reply',
