@@ -72,8 +72,12 @@ export const rosterEntrySchema = z.object({
 });
 export type RosterEntry = z.infer<typeof rosterEntrySchema>;
 
-/** roster is in queue order, so its waitlisted entries are in order of promotion. */
-export const matchDetailSchema = matchSchema.extend({ roster: z.array(rosterEntrySchema) });
+export const matchDetailSchema = matchSchema.extend({
+  /** In queue order, so its waitlisted entries are in order of promotion. */
+  roster: z.array(rosterEntrySchema),
+  /** Hidden by moderation: only the roster sees the match, and it has no public page. */
+  hidden: z.boolean(),
+});
 export type MatchDetail = z.infer<typeof matchDetailSchema>;
 
 export const participationSchema = z.object({

@@ -50,6 +50,7 @@ export async function getMatchDetail(
   const roster = await findRoster(context, viewerId, matchId);
   return {
     ...toMatch(match, context.clock.now()),
+    hidden: match.hidden,
     roster: roster
       .filter(entry => isEntryVisible(entry, viewerId, match.organizerId))
       .map(toRosterEntry),

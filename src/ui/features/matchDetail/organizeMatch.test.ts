@@ -95,3 +95,17 @@ it('opens the calendar file', async () => {
   await waitFor(() => expect(openUrl).toHaveBeenCalled());
   expect(await (await fetch(openUrl.mock.calls[0][0])).text()).toContain('SUMMARY:Saved Match');
 });
+
+it('offers neither a link nor a calendar file for a hidden match', async () => {
+  const { id: matchId, organizerId } = await server.createTestMatch();
+  const reporter = await server.createTestUser();
+  await server.createTestReport(reporter.id, { targetType: 'match', targetId: matchId });
+  await server.resolveTestReports(matchId, 'hide');
+  await renderApp({ user: { id: organizerId } });
+  openScreen('MatchDetail', { matchId });
+
+  await pressButton('More actions');
+
+  expect(await screen.findByRole('button', { name: 'Add to calendar' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Invite players', hidden: true })).toBeDisabled();
+});

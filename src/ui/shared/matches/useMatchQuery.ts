@@ -15,7 +15,7 @@ export function useMatchQuery(matchId: string): UseQueryResult<MatchDetail> {
   return useQuery<MatchDetail>({
     queryKey: queryKeys.match(matchId),
     queryFn: () => fetchMatch(api, matchId),
-    initialData: listed && { ...listed.match, roster: [] },
+    initialData: listed && { ...listed.match, roster: [], hidden: false },
     initialDataUpdatedAt: listed?.updatedAtMs,
   });
 }

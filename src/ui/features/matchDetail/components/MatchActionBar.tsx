@@ -1,4 +1,4 @@
-import type { Match } from '@sidefoot/api-contract';
+import type { MatchDetail } from '@sidefoot/api-contract';
 import { ActionBar } from '@ui/shared/components/ActionBar';
 import { Notice } from '@ui/shared/components/Notice';
 import type { ReactNode } from 'react';
@@ -17,7 +17,13 @@ const NOTICE_STYLES = {
   cancelled: { tone: 'danger', icon: 'cancel' },
 } as const;
 
-export function MatchActionBar({ match, state }: { match: Match; state: ActionState }): ReactNode {
+export function MatchActionBar({
+  match,
+  state,
+}: {
+  match: MatchDetail;
+  state: ActionState;
+}): ReactNode {
   const { t } = useTranslation();
   switch (state) {
     case 'join':

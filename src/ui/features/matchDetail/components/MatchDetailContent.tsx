@@ -54,6 +54,7 @@ export function MatchDetailContent({
   savedAtMs,
   refreshControl,
 }: MatchDetailContentProps): ReactNode {
+  const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
   const { date, time } = splitLocalTime(match.startLocal);
   const viewerId = useCurrentUser().id;
@@ -78,6 +79,9 @@ export function MatchDetailContent({
       >
         <OfflineBanner savedAtMs={savedAtMs} />
         <MatchFactsCard match={match} />
+        {match.hidden && (
+          <Notice tone="warning" icon="eye-off-outline" message={t('matchDetail.hiddenNotice')} />
+        )}
         {/* From the start time on, attendance is the organizer's next task. */}
         {hasAttendance && !canManage && <AttendanceLink match={match} />}
         <VenueCard match={match} />

@@ -44,11 +44,16 @@ export function MatchHeaderActions({
       onPress: () => startAction('hand-over', player),
     }));
   const menuActions: SheetAction[] = [
-    { icon: 'share-variant-outline', title: t('matchDetail.menu.share'), onPress: shareMatch },
+    {
+      icon: 'share-variant-outline',
+      title: t('matchDetail.menu.share'),
+      isDisabled: match.hidden,
+      onPress: shareMatch,
+    },
     {
       icon: 'calendar-plus',
       title: t('matchDetail.menu.calendar'),
-      isDisabled: !isOnline || match.status === 'cancelled',
+      isDisabled: !isOnline || match.hidden || match.status === 'cancelled',
       onPress: addToCalendar,
     },
   ];
@@ -94,6 +99,7 @@ export function MatchHeaderActions({
           icon="share-variant-outline"
           label={t('matchDetail.menu.share')}
           color={color}
+          isDisabled={match.hidden}
           onPress={shareMatch}
         />
       )}

@@ -1,4 +1,4 @@
-import type { Match } from '@sidefoot/api-contract';
+import type { MatchDetail } from '@sidefoot/api-contract';
 import { ActionBar } from '@ui/shared/components/ActionBar';
 import { Button } from '@ui/shared/components/Button';
 import { ButtonRow } from '@ui/shared/components/ButtonRow';
@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useMatchSharing } from '../hooks/useMatchSharing';
 import { OpenChatButton } from './OpenChatButton';
 
-export function OrganizerActionBar({ match }: { match: Match }): ReactNode {
+export function OrganizerActionBar({ match }: { match: MatchDetail }): ReactNode {
   const { t } = useTranslation();
   const { shareMatch } = useMatchSharing(match);
   const hint = useIsOnline()
@@ -18,7 +18,12 @@ export function OrganizerActionBar({ match }: { match: Match }): ReactNode {
   return (
     <ActionBar hint={hint}>
       <ButtonRow>
-        <Button variant="secondary" label={t('matchDetail.invite')} onPress={shareMatch} />
+        <Button
+          variant="secondary"
+          label={t('matchDetail.invite')}
+          isDisabled={match.hidden}
+          onPress={shareMatch}
+        />
         <OpenChatButton match={match} />
       </ButtonRow>
     </ActionBar>

@@ -57,6 +57,8 @@ export const matchDetail = {
   organizerHint_zero: 'You’re organizing this match',
   organizerHint_one: '{{count}} request is waiting for your answer',
   organizerHint_other: '{{count}} requests are waiting for your answer',
+  hiddenNotice:
+    'This match was reported and is hidden. Only its roster can see it, so it can’t be shared.',
   offlineHint: 'You’re offline. Reconnect to make changes',
   invite: 'Invite players',
   shareMessage: '{{title}}\n{{date}} at {{time}}, {{venue}}\n{{url}}',
