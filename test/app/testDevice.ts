@@ -27,3 +27,18 @@ export function createTestDevice({ utcOffsetMinutes = PORTLAND_WINTER_UTC_OFFSET
     deviceLocale: { ...fakes.deviceLocale, getUtcOffsetMinutes: () => utcOffsetMinutes },
   };
 }
+
+/** A phone on which every picker returns this file. */
+export function createDeviceWithFile(kind: 'photo' | 'pdf', name: string, content: Buffer) {
+  const device = createTestDevice();
+  device.mediaPicker.nextFiles = [
+    {
+      kind,
+      name,
+      sizeBytes: content.length,
+      uri: `file:///${name}`,
+      formDataPart: new Blob([content]),
+    },
+  ];
+  return device;
+}

@@ -4,6 +4,8 @@ import { parseResponse } from './sendHttpRequest';
 const UPLOAD_TIMEOUT_MS = 180_000;
 
 export interface UploadOptions {
+  /** A retry passes the same key, so that the file is stored once. */
+  idempotencyKey: string;
   /** Receives a fraction from 0 to 1. */
   onProgress?: (progress: number) => void;
   signal?: AbortSignal;
@@ -14,7 +16,7 @@ export async function sendUpload<Result>(
   url: string,
   accessToken: string | undefined,
   formData: FormData,
-  { onProgress, signal }: UploadOptions,
+  { idempotencyKey, onProgress, signal }: UploadOptions,
 ): Promise<Result> {
   const request = new XMLHttpRequest();
   await new Promise<void>((resolve, reject) => {
@@ -26,6 +28,7 @@ export async function sendUpload<Result>(
     }
     request.open('POST', url);
     request.setRequestHeader('Authorization', `Bearer ${accessToken}`);
+    request.setRequestHeader('Idempotency-Key', idempotencyKey);
     request.timeout = UPLOAD_TIMEOUT_MS;
     request.upload.onprogress = event => onProgress?.(event.loaded / event.total);
     request.onload = () => resolve();

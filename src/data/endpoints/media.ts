@@ -7,7 +7,7 @@ import { sendUpload, type UploadOptions } from '../api/sendUpload';
 export function uploadFile(
   api: ApiClient,
   file: PickedFile,
-  options: UploadOptions = {},
+  options: UploadOptions,
 ): Promise<Attachment> {
   const formData = new FormData();
   const part = file.formDataPart as Blob;

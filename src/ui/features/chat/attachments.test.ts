@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import {
+  createDeviceWithFile,
   createTestDevice,
   openScreen,
   pressButton,
@@ -19,20 +20,6 @@ async function openAttachSheet(device) {
   openScreen('Conversation', { conversationId: chat.conversationId });
   await pressButton('Attach');
   return chat;
-}
-
-function createDeviceWithFile(kind: 'photo' | 'pdf', name: string, content: Buffer) {
-  const device = createTestDevice();
-  device.mediaPicker.nextFiles = [
-    {
-      kind,
-      name,
-      sizeBytes: content.length,
-      uri: `file:///${name}`,
-      formDataPart: new Blob([content]),
-    },
-  ];
-  return device;
 }
 
 it('acceptance check 7: rejects a 12 MB PDF with a size error', async () => {
@@ -70,6 +57,22 @@ it('removes an upload that is cancelled', async () => {
   await pressButton('Cancel upload');
 
   expect(screen.queryByText('rules.pdf')).not.toBeOnTheScreen();
+});
+
+it('repeats the Idempotency-Key when an upload is retried', async () => {
+  const setHeader = jest.spyOn(XMLHttpRequest.prototype, 'setRequestHeader');
+  jest.spyOn(XMLHttpRequest.prototype, 'send').mockImplementationOnce(function () {
+    this.onerror();
+  });
+  await openAttachSheet(createDeviceWithFile('pdf', 'rules.pdf', Buffer.from('%PDF-1.4\n')));
+  await pressDialogButton('Choose a PDF');
+
+  await pressButton('Retry upload');
+
+  await screen.findByText('Ready');
+  const keyHeaders = setHeader.mock.calls.filter(([name]) => name === 'Idempotency-Key');
+  expect(keyHeaders).toHaveLength(2);
+  expect(keyHeaders[1]).toEqual(keyHeaders[0]);
 });
 
 it('disables only the camera when its permission is blocked', async () => {

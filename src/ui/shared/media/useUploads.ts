@@ -53,6 +53,7 @@ export function useUploads(): Uploads {
     try {
       updateUpload({
         attachment: await uploadFile(api, upload.file, {
+          idempotencyKey: upload.id,
           signal,
           onProgress: progress => updateUpload({ progress }),
         }),

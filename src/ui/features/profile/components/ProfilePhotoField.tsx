@@ -12,6 +12,7 @@ import { useShowError } from '@ui/shared/hooks/useShowError';
 import { useFilePicker } from '@ui/shared/media/useFilePicker';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
 
 /** A photo is saved as soon as it is picked, independently of the form. */
 export function ProfilePhotoField({ displayName }: { displayName: string }): ReactNode {
@@ -23,8 +24,10 @@ export function ProfilePhotoField({ displayName }: { displayName: string }): Rea
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const photoMutation = useMutation({
-    mutationFn: async (file: PickedFile | null) =>
-      setProfilePhoto(api, file && (await uploadFile(api, file)).id),
+    mutationFn: async (file: PickedFile | null) => {
+      const photo = file && (await uploadFile(api, file, { idempotencyKey: generateUuid() }));
+      return setProfilePhoto(api, photo?.id ?? null);
+    },
     onSuccess: user => queryClient.setQueryData(queryKeys.currentUser, user),
     onError: showError,
   });
