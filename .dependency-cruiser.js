@@ -19,7 +19,7 @@ function forbidImports(name, fromPath, toPath, allowedPath) {
 const NATIVE_ONLY_LIBRARIES = [
   '@invertase',
   '@notifee',
-  '@react-native-(async-storage|community|documents|google-signin)',
+  '@react-native-(async-storage|clipboard|community|documents|google-signin)',
   '@sentry',
   'react-native-(background-fetch|compressor|config|image-picker|keychain|localize|maps|permissions)',
 ];

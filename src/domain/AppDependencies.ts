@@ -1,4 +1,5 @@
 import type { Billing } from './Billing';
+import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
 import type { DeviceLocale } from './DeviceLocale';
 import type { DeviceLocation } from './DeviceLocation';
@@ -16,6 +17,7 @@ export interface AppDependencies {
   /** The server's base URL, without a trailing slash. */
   apiUrl: string;
   billing: Billing;
+  clipboard: Clipboard;
   clock: Clock;
   deviceLocale: DeviceLocale;
   deviceLocation: DeviceLocation;

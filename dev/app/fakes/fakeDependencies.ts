@@ -4,6 +4,7 @@ import type { SecureStorage } from '@domain/SecureStorage';
 
 import { FakeDeviceLocation } from './FakeDeviceLocation';
 import { FakeBilling } from './FakeBilling';
+import { FakeClipboard } from './FakeClipboard';
 import { FakeMediaPicker } from './FakeMediaPicker';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakePermissions } from './FakePermissions';
@@ -14,6 +15,7 @@ import { FakeSocialSignIn } from './FakeSocialSignIn';
 export interface FakeDependencies extends AppDependencies {
   deviceLocation: FakeDeviceLocation;
   billing: FakeBilling;
+  clipboard: FakeClipboard;
   mediaPicker: FakeMediaPicker;
   networkMonitor: FakeNetworkMonitor;
   permissions: FakePermissions;
@@ -37,6 +39,7 @@ export function createFakeDependencies(
   return {
     apiUrl,
     billing: new FakeBilling(apiUrl, keyValueStorage),
+    clipboard: new FakeClipboard(),
     clock: { now: () => new Date() },
     deviceLocale: {
       uses24HourClock: () => false,

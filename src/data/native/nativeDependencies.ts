@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import Config from 'react-native-config';
 
 import { billing } from './billing';
+import { clipboard } from './clipboard';
 import { deviceLocale } from './deviceLocale';
 import { deviceLocation } from './deviceLocation';
 import { createErrorReporter } from './errorReporter';
@@ -25,6 +26,7 @@ export function createNativeDependencies(apiUrl = Config.API_URL): AppDependenci
   return {
     apiUrl,
     billing,
+    clipboard,
     clock: { now: () => new Date() },
     deviceLocale,
     deviceLocation,

@@ -14,6 +14,7 @@ export const MAX_EMAIL_LENGTH = 254;
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_TTL_MINUTES = 10;
 export const DISPLAY_NAME_LENGTH: Range = { min: 2, max: 40 };
+export const DELETED_USER_NAME = 'Deleted player';
 
 // Cities and venues
 export const MAX_SEARCH_QUERY_LENGTH = 100;

@@ -1,4 +1,4 @@
-import type { ProfileBody, User } from '@sidefoot/api-contract';
+import { DELETED_USER_NAME, type ProfileBody, type User } from '@sidefoot/api-contract';
 
 import type { ServiceContext } from '../../context';
 import { runTransaction, type TransactionContext } from '../../database/transaction';
@@ -12,7 +12,7 @@ export { findUser, findUserByEmail, lockUser, type UserRow } from './repository'
 
 /** Only a deleted account can appear to others without a displayName. */
 export function getPublicName(displayName: string | null): string {
-  return displayName ?? 'Deleted player';
+  return displayName ?? DELETED_USER_NAME;
 }
 
 /** The age gate. Every account is created here. */

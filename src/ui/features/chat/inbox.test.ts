@@ -70,3 +70,14 @@ it('starts a direct conversation from the profile of a player', async () => {
 
   expect(await screen.findByLabelText('Write a message')).toBeOnTheScreen();
 });
+
+it('previews the message of a deleted account under "Deleted player"', async () => {
+  const { conversationId, sender, recipient } = await server.createTestMatchChat();
+  await server.sendTestMessage(sender.id, conversationId, { body: 'Goodbye' });
+  await server.sendRequest('DELETE /account', { user: sender });
+  await renderApp({ user: recipient });
+
+  openScreen('MainTabs', { screen: 'Inbox' });
+
+  expect(await screen.findByText(/Goodbye/)).toHaveTextContent('Deleted player: Goodbye');
+});

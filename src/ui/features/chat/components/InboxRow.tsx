@@ -1,6 +1,7 @@
 import { toCalendarDate } from '@domain/dates';
 import { useNavigation } from '@react-navigation/native';
 import type { Conversation } from '@sidefoot/api-contract';
+import { DELETED_USER_NAME } from '@sidefoot/api-contract/constants';
 import { AppText } from '@ui/shared/components/AppText';
 import { CountBadge } from '@ui/shared/components/CountBadge';
 import { Icon } from '@ui/shared/components/Icon';
@@ -19,6 +20,11 @@ import { StyleSheet } from 'react-native';
 import { getPreviewText } from '../messagePreview';
 import { ConversationIcon } from './ConversationIcon';
 
+function getShortName(displayName: string): string {
+  const [firstName = ''] = displayName.split(' ');
+  return displayName === DELETED_USER_NAME ? displayName : firstName;
+}
+
 function describeLastMessage(
   { lastMessage, match, isReadOnly, type }: Conversation,
   viewerId: string | null,
@@ -33,8 +39,8 @@ function describeLastMessage(
   if (lastMessage.author.userId === viewerId) {
     return i18n.t('chat.preview.withAuthor', { author: i18n.t('chat.preview.you'), text });
   }
-  const [firstName = ''] = lastMessage.author.displayName.split(' ');
-  return type === 'direct' ? text : i18n.t('chat.preview.withAuthor', { author: firstName, text });
+  const author = getShortName(lastMessage.author.displayName);
+  return type === 'direct' ? text : i18n.t('chat.preview.withAuthor', { author, text });
 }
 
 /** The time for today, and otherwise the day. */

@@ -47,10 +47,7 @@ export function MessageList({
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const [isAtEnd, setIsAtEnd] = useState(true);
 
-  // A message whose response was lost can be in the history already.
-  const outgoingMessages = useOutgoingMessages(conversation.id).filter(
-    ({ draft }) => !messages.some(message => message.clientMessageId === draft.clientMessageId),
-  );
+  const outgoingMessages = useOutgoingMessages(conversation.id, messages);
   // The oldest row's headings depend on the next page. Showing it now would make the list jump then.
   const rows = buildMessageRows(messages, toDeviceDate).slice(query.hasNextPage ? 1 : 0);
   const items = [...rows, ...outgoingMessages];

@@ -3,6 +3,8 @@ import { queryKeys } from '@data/query/queryKeys';
 import type { Conversation, Message } from '@sidefoot/api-contract';
 import type { SheetAction } from '@ui/shared/components/ActionSheet';
 import { useConfirm } from '@ui/shared/components/ConfirmProvider';
+import { useShowToast } from '@ui/shared/components/ToastProvider';
+import { useServices } from '@ui/shared/context/ServicesContext';
 import { useApiMutation } from '@ui/shared/hooks/useApiMutation';
 import { useCurrentUser } from '@ui/shared/hooks/useCurrentUser';
 import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
@@ -18,11 +20,18 @@ export function useMessageActions(
 ): (message: Message) => SheetAction[] {
   const { t } = useTranslation();
   const userId = useCurrentUser().id;
+  const { clipboard } = useServices();
+  const showToast = useShowToast();
   const isOnline = useIsOnline();
   const listSafetyActions = useSafetyActions();
   const askConfirmation = useConfirm();
   const toggleReaction = useToggleReaction();
   const deleteMutation = useApiMutation(queryKeys.messages(conversation.id), deleteMessage);
+
+  function copyBody({ body }: Message): void {
+    clipboard.copyText(body);
+    showToast(t('chat.messageActions.copied'));
+  }
 
   function confirmDeletion(message: Message): void {
     askConfirmation({
@@ -51,6 +60,13 @@ export function useMessageActions(
         onPress: () => toggleReaction(message.id),
       },
     ];
+    if (message.body !== '') {
+      actions.push({
+        icon: 'content-copy',
+        title: t('chat.messageActions.copy'),
+        onPress: () => copyBody(message),
+      });
+    }
     if (message.authorId === userId) {
       actions.push({
         icon: 'delete-outline',

@@ -1,8 +1,14 @@
 import { sendMessage } from '@data/endpoints/conversations';
 import { addMessageToCache } from '@data/realtime/addMessageToCache';
 import type { Message } from '@sidefoot/api-contract';
-import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
+import {
+  useMutation,
+  useMutationState,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
 import { useServices } from '@ui/shared/context/ServicesContext';
+import { useEffect } from 'react';
 
 /** A failed message is kept this long after its screen is closed. */
 const FAILED_MESSAGE_TTL_MS = 24 * 60 * 60_000;
@@ -28,9 +34,28 @@ function getMutationKey(conversationId: string): string[] {
   return ['sendMessage', conversationId];
 }
 
+function includesDraft(messages: MessageDraft[], { clientMessageId }: MessageDraft): boolean {
+  return messages.some(message => message.clientMessageId === clientMessageId);
+}
+
+/** Removes the drafts that have the clientMessageId of one of `messages`. */
+function removeDrafts(
+  queryClient: QueryClient,
+  conversationId: string,
+  messages: MessageDraft[],
+): void {
+  const cache = queryClient.getMutationCache();
+  for (const mutation of cache.findAll({ mutationKey: getMutationKey(conversationId) })) {
+    if (includesDraft(messages, mutation.state.variables as MessageDraft)) {
+      cache.remove(mutation);
+    }
+  }
+}
+
 /** Messages that are being sent or have failed. They live in the mutation cache, and are never resent automatically. */
-export function useOutgoingMessages(conversationId: string): OutgoingMessage[] {
-  return useMutationState({
+export function useOutgoingMessages(conversationId: string, history: Message[]): OutgoingMessage[] {
+  const queryClient = useQueryClient();
+  const outgoingMessages = useMutationState({
     filters: {
       mutationKey: getMutationKey(conversationId),
       predicate: mutation =>
@@ -38,6 +63,13 @@ export function useOutgoingMessages(conversationId: string): OutgoingMessage[] {
     },
     select: ({ state }) => ({ draft: state.variables as MessageDraft, error: state.error }),
   });
+
+  // A message whose response was lost counts as failed, although the server has stored it.
+  useEffect(
+    () => removeDrafts(queryClient, conversationId, history),
+    [queryClient, conversationId, history],
+  );
+  return outgoingMessages.filter(({ draft }) => !includesDraft(history, draft));
 }
 
 export function useOutgoingActions(conversationId: string): OutgoingActions {
@@ -59,13 +91,8 @@ export function useOutgoingActions(conversationId: string): OutgoingActions {
     onSuccess: message => addMessageToCache(queryClient, message),
   });
 
-  function discardDraft({ clientMessageId }: MessageDraft): void {
-    const cache = queryClient.getMutationCache();
-    for (const mutation of cache.findAll({ mutationKey })) {
-      if ((mutation.state.variables as MessageDraft).clientMessageId === clientMessageId) {
-        cache.remove(mutation);
-      }
-    }
+  function discardDraft(draft: MessageDraft): void {
+    removeDrafts(queryClient, conversationId, [draft]);
   }
 
   function sendDraft(draft: MessageDraft): void {

@@ -15,7 +15,11 @@ export function MessageActionBar({ userId }: { userId: string }): ReactNode {
   const showError = useShowError();
   const openMutation = useMutation({
     mutationFn: () => openDirectConversation(api, userId),
-    onSuccess: ({ id }) => navigation.navigate('Conversation', { conversationId: id }),
+    onSuccess({ id }) {
+      if (navigation.isFocused()) {
+        navigation.navigate('Conversation', { conversationId: id });
+      }
+    },
     onError: showError,
   });
   return (

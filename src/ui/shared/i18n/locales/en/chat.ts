@@ -51,6 +51,8 @@ export const chat = {
     reply: 'Reply',
     react: 'Give it a ball',
     removeReaction: 'Take back your ball',
+    copy: 'Copy text',
+    copied: 'Copied',
     delete: 'Delete',
     deleteTitle: 'Delete this message?',
     deleteMessage: 'It’s removed for everyone, with its attachments.',
