@@ -52,5 +52,5 @@ export async function startPreviewStack() {
     await rm(temporaryDirectory, { recursive: true });
   }
 
-  return { previewUrl: previewServer.resolvedUrls.local[0], stopStack };
+  return { previewUrl: String(previewServer.resolvedUrls?.local[0]), context, stopStack };
 }
