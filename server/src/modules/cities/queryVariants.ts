@@ -1,14 +1,25 @@
+import { normalizeSearchText } from './normalizeSearchText';
+
+const POSTAL_CODE_PATTERN = /^\d{4,}$/;
 const LATIN_LETTERS = 'abcdefghijklmnopqrstuvwxyz ';
 const MAX_QUALIFIER_WORD_COUNT = 5;
+const MAX_LEADING_WORD_COUNT = 2;
 
-/** One way to read a query: a city's name, then a region or country ('' for none). */
+/** One way to read a query: a city's name, and other words that may be its region or country ('' for none). */
 export interface QuerySplit {
   name: string;
   qualifier: string;
 }
 
-export function listQuerySplits(query: string): QuerySplit[] {
-  const words = query.split(' ');
+export interface CityQuery {
+  text: string;
+  /** "portland" and "maine". The first has no qualifier. */
+  nameFirstSplits: QuerySplit[];
+  /** "texas" and "austin", or "downtown" and "toronto". */
+  nameLastSplits: QuerySplit[];
+}
+
+function listNameFirstSplits(words: string[]): QuerySplit[] {
   const splitCount = Math.min(words.length, MAX_QUALIFIER_WORD_COUNT + 1);
   return Array.from({ length: splitCount }, (_, qualifierWordCount) => {
     const splitIndex = words.length - qualifierWordCount;
@@ -17,6 +28,25 @@ export function listQuerySplits(query: string): QuerySplit[] {
       qualifier: words.slice(splitIndex).join(' '),
     };
   });
+}
+
+function listNameLastSplits(words: string[]): QuerySplit[] {
+  return words.slice(1, MAX_LEADING_WORD_COUNT + 1).map((_, index) => ({
+    name: words.slice(index + 1).join(' '),
+    qualifier: words.slice(0, index + 1).join(' '),
+  }));
+}
+
+/** Drops a numeric postal code, which a pasted address has and the city data lacks. */
+export function parseCityQuery(typedText: string): CityQuery {
+  const words = normalizeSearchText(typedText)
+    .split(' ')
+    .filter(word => !POSTAL_CODE_PATTERN.test(word));
+  return {
+    text: words.join(' '),
+    nameFirstSplits: listNameFirstSplits(words),
+    nameLastSplits: listNameLastSplits(words),
+  };
 }
 
 /** Returns each text that is one deletion, transposition, replacement or insertion away. */

@@ -1,7 +1,7 @@
 import getEditDistance from 'damerau-levenshtein';
 
 import { removeSpaces } from './normalizeSearchText';
-import type { QuerySplit } from './queryVariants';
+import type { CityQuery, QuerySplit } from './queryVariants';
 import type { CityCandidate } from './searchRepository';
 
 // A score is log10(population) plus these terms, so -1 weighs as much as a tenth of the population.
@@ -15,6 +15,9 @@ const OMITTED_WORDS_SCORE = -1;
 const EDIT_SCORE = -3.2;
 const INEXACT_QUALIFIER_SCORE = -2;
 const UNMATCHED_QUALIFIER_SCORE = -9;
+const LEADING_QUALIFIER_SCORE = -2;
+/** Below UNMATCHED_QUALIFIER_SCORE, so that "canterbury kent" finds Canterbury before Kent. */
+const UNMATCHED_LEADING_WORDS_SCORE = -9.5;
 /** Some administrative seats have a recorded population of 0. */
 const MIN_SCORED_POPULATION = 500;
 
@@ -79,23 +82,41 @@ function scoreQualifier(typedText: string, qualifiers: string[]): number {
   if (endings.some(ending => qualifiers.includes(ending))) {
     return 0;
   }
-  const isUnfinishedOrMistyped = (ending: string): boolean =>
+  const isPartialOrMistyped = (ending: string): boolean =>
     qualifiers.some(
       qualifier =>
         qualifier.startsWith(ending) ||
-        (ending.length >= MIN_ONE_EDIT_LENGTH && countEdits(ending, qualifier, 1) === 1),
+        (ending.length >= MIN_ONE_EDIT_LENGTH &&
+          (qualifier.endsWith(ending) || countEdits(ending, qualifier, 1) === 1)),
     );
-  return endings.some(isUnfinishedOrMistyped) ? INEXACT_QUALIFIER_SCORE : UNMATCHED_QUALIFIER_SCORE;
+  return endings.some(isPartialOrMistyped) ? INEXACT_QUALIFIER_SCORE : UNMATCHED_QUALIFIER_SCORE;
+}
+
+function scoreNameFirstSplit({ name, qualifier }: QuerySplit, candidate: CityCandidate): number {
+  const nameScore = scoreName(name, candidate);
+  return nameScore === -Infinity
+    ? nameScore
+    : nameScore + scoreQualifier(removeSpaces(qualifier), candidate.qualifiers);
+}
+
+/** This order is rare, so it counts only for a whole name without a typo. */
+function scoreNameLastSplit({ name, qualifier }: QuerySplit, candidate: CityCandidate): number {
+  if (name !== candidate.term) {
+    return -Infinity;
+  }
+  const isQualifier = candidate.qualifiers.includes(removeSpaces(qualifier));
+  return (
+    scoreName(name, candidate) +
+    (isQualifier ? LEADING_QUALIFIER_SCORE : UNMATCHED_LEADING_WORDS_SCORE)
+  );
 }
 
 /** Scores the candidate under the best split of the query. -Infinity means that none fits. */
-export function scoreCandidate(splits: QuerySplit[], candidate: CityCandidate): RankedCity {
-  const splitScores = splits.map(({ name, qualifier }) => {
-    const nameScore = scoreName(name, candidate);
-    return nameScore === -Infinity
-      ? nameScore
-      : nameScore + scoreQualifier(removeSpaces(qualifier), candidate.qualifiers);
-  });
+export function scoreCandidate(query: CityQuery, candidate: CityCandidate): RankedCity {
+  const splitScores = [
+    ...query.nameFirstSplits.map(split => scoreNameFirstSplit(split, candidate)),
+    ...query.nameLastSplits.map(split => scoreNameLastSplit(split, candidate)),
+  ];
   return {
     cityId: candidate.cityId,
     score:

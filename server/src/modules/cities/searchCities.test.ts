@@ -34,6 +34,14 @@ it.each([
   ['filadelphia', 'Philadelphia', 'Pennsylvania'],
   ['johanesbrug', 'Johannesburg', 'Gauteng'],
   ['hanoi', 'Hanoi', 'Hanoi'],
+  ['maine portland', 'Portland', 'Maine'],
+  ['south london', 'London', 'England'],
+  ['downtown toronto', 'Toronto', 'Ontario'],
+  ['dallas fort worth', 'Dallas', 'Texas'],
+  ['nwe london', 'New London', 'Connecticut'],
+  ['Springfield, IL 62701', 'Springfield', 'Illinois'],
+  ['75011 Paris', 'Paris', 'Île-de-France'],
+  ['birmingham america', 'Birmingham', 'Alabama'],
 ])('ranks first for %j: %s, %s', async (query, name, region) => {
   expect((await searchCities(query)).body.items[0]).toMatchObject({ name, region });
 });

@@ -1,8 +1,13 @@
 import { MAX_CITY_RESULTS, type CityResult } from '@sidefoot/api-contract';
 
 import type { DatabaseContext, ServiceContext } from '../../context';
-import { normalizeSearchText, removeSpaces } from './normalizeSearchText';
-import { listOneEditVariants, listQuerySplits } from './queryVariants';
+import { removeSpaces } from './normalizeSearchText';
+import {
+  listOneEditVariants,
+  parseCityQuery,
+  type CityQuery,
+  type QuerySplit,
+} from './queryVariants';
 import {
   MIN_ONE_EDIT_LENGTH,
   MIN_TWO_EDIT_LENGTH,
@@ -23,12 +28,11 @@ const HEAD_SHARE = 0.6;
 /** Cities that score this far below the best one are noise. */
 const MAX_SCORE_GAP = 6;
 
-/** names holds the query, and the query without each possible qualifier. */
-type CandidateLookup = (
-  context: DatabaseContext,
-  query: string,
-  names: string[],
-) => Promise<CityCandidate[]>;
+type CandidateLookup = (context: DatabaseContext, query: CityQuery) => Promise<CityCandidate[]>;
+
+function listNames(splits: QuerySplit[]): string[] {
+  return splits.map(split => split.name);
+}
 
 function listTypoVariants(text: string, minLength: number): string[] {
   return text.length >= minLength && text.length <= MAX_EDITED_NAME_LENGTH
@@ -36,27 +40,32 @@ function listTypoVariants(text: string, minLength: number): string[] {
     : [];
 }
 
-const findAsTyped: CandidateLookup = (context, query, names) =>
-  findCandidatesByTerm(context, {
-    wholeTerms: [...names, ...names.map(removeSpaces)],
-    prefixes: [query],
+const findAsTyped: CandidateLookup = (context, { text, nameFirstSplits, nameLastSplits }) => {
+  const names = listNames(nameFirstSplits);
+  return findCandidatesByTerm(context, {
+    wholeTerms: [...names, ...names.map(removeSpaces), ...listNames(nameLastSplits)],
+    prefixes: [text],
   });
+};
 
 /** Also finds an unfinished name before a qualifier, such as "san fran ca". */
-const findWithOneTypo: CandidateLookup = (context, _query, names) =>
-  findCandidatesByTerm(context, {
+const findWithOneTypo: CandidateLookup = (context, { nameFirstSplits }) => {
+  const names = listNames(nameFirstSplits);
+  return findCandidatesByTerm(context, {
     wholeTerms: names.flatMap(name => listTypoVariants(name, MIN_ONE_EDIT_LENGTH)),
     prefixes: names.slice(1),
   });
+};
 
-const findUnfinishedWithOneTypo: CandidateLookup = (context, query) =>
+const findUnfinishedWithOneTypo: CandidateLookup = (context, { text }) =>
   findCandidatesByTerm(context, {
     wholeTerms: [],
-    prefixes: listTypoVariants(query, MIN_EDITED_PREFIX_LENGTH),
+    prefixes: listTypoVariants(text, MIN_EDITED_PREFIX_LENGTH),
   });
 
 /** Of two typos, either at most one is in the head of the name, or none is in its tail. */
-const findWithTwoTypos: CandidateLookup = async (context, _query, names) => {
+const findWithTwoTypos: CandidateLookup = async (context, { nameFirstSplits }) => {
+  const names = listNames(nameFirstSplits);
   const candidates: CityCandidate[] = [];
   for (const name of names.filter(({ length }) => length >= MIN_TWO_EDIT_LENGTH)) {
     const headLength = Math.floor(name.length * HEAD_SHARE);
@@ -76,15 +85,13 @@ const SEARCH_STAGES = [
   { findCandidates: findWithTwoTypos, sufficientScore: -Infinity },
 ];
 
-async function rankCities(context: DatabaseContext, query: string): Promise<RankedCity[]> {
-  const splits = listQuerySplits(query);
-  const names = splits.map(split => split.name);
+async function rankCities(context: DatabaseContext, query: CityQuery): Promise<RankedCity[]> {
   let rankedCities: RankedCity[] = [];
   for (const { findCandidates, sufficientScore } of SEARCH_STAGES) {
-    const candidates = await findCandidates(context, query, names);
+    const candidates = await findCandidates(context, query);
     rankedCities = rankCandidates([
       ...rankedCities,
-      ...candidates.map(candidate => scoreCandidate(splits, candidate)),
+      ...candidates.map(candidate => scoreCandidate(query, candidate)),
     ]);
     const [best] = rankedCities;
     if (best && best.score >= sufficientScore) {
@@ -98,8 +105,8 @@ export async function searchCities(
   context: ServiceContext,
   typedQuery: string,
 ): Promise<CityResult[]> {
-  const query = normalizeSearchText(typedQuery);
-  if (query === '') {
+  const query = parseCityQuery(typedQuery);
+  if (query.text === '') {
     return [];
   }
   const rankedCities = await rankCities(context, query);
