@@ -11,6 +11,7 @@ await build({
     'src/migrate.ts',
     'src/staffCommand.ts',
     'src/deleteAccountCommand.ts',
+    'src/syncBillingCommand.ts',
   ],
   entryNames: '[name]',
   outdir: 'dist',

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { APP_BUNDLE_ID, PRODUCT_IDS, type BillingPeriod } from '@sidefoot/api-contract';
 
+import type { SignedSubscriptionState } from '../../../server/src/adapters/appStore';
 import { ApiError } from '../../../server/src/http/ApiError';
 import type { StoreEvent } from '../../storeEvents';
 import type { StoreSigner } from './StoreSigner';
@@ -78,9 +79,7 @@ export class DevStore {
             appAppleId: this.appAppleId,
             bundleId: APP_BUNDLE_ID,
             environment: ENVIRONMENT,
-            signedTransactionInfo: (await this.signTransaction(subscription, transaction, now))
-              .signedTransaction,
-            signedRenewalInfo: await this.signRenewalInfo(subscription, now),
+            ...(await this.signState(subscription, transaction, now)),
           },
         }),
       ),
@@ -90,6 +89,17 @@ export class DevStore {
   signLatestTransaction(appAccountToken: string, now: Date): Promise<SignedPurchase> {
     const subscription = this.getSubscription(appAccountToken);
     return this.signTransaction(subscription, subscription.transactions[0], now);
+  }
+
+  /** Returns what the App Store Server API would, or undefined for an unknown subscription. */
+  async signLatestState(
+    originalTransactionId: string,
+    now: Date,
+  ): Promise<SignedSubscriptionState | undefined> {
+    const subscription = [...this.subscriptions.values()].find(
+      candidate => candidate.originalTransactionId === originalTransactionId,
+    );
+    return subscription && this.signState(subscription, subscription.transactions[0], now);
   }
 
   private getSubscription(appAccountToken: string): DevSubscription {
@@ -104,6 +114,18 @@ export class DevStore {
   private getNextSignedDate(now: Date): number {
     this.lastSignedDate = Math.max(now.getTime(), this.lastSignedDate + 1);
     return this.lastSignedDate;
+  }
+
+  private async signState(
+    subscription: DevSubscription,
+    transaction: DevTransaction,
+    now: Date,
+  ): Promise<SignedSubscriptionState> {
+    const { signedTransaction } = await this.signTransaction(subscription, transaction, now);
+    return {
+      signedTransactionInfo: signedTransaction,
+      signedRenewalInfo: await this.signRenewalInfo(subscription, now),
+    };
   }
 
   private async signTransaction(

@@ -39,11 +39,20 @@ export interface RenewalInfo {
   signedAt: Date;
 }
 
-export interface StoreNotification {
-  notificationUuid: string;
-  notificationType: string;
+export interface SubscriptionState {
   storeTransaction?: StoreTransaction;
   renewalInfo?: RenewalInfo;
+}
+
+/** The fields that a notification and an App Store Server API response have in common. */
+export interface SignedSubscriptionState {
+  signedTransactionInfo?: string;
+  signedRenewalInfo?: string;
+}
+
+export interface StoreNotification extends SubscriptionState {
+  notificationUuid: string;
+  notificationType: string;
 }
 
 const epochMsSchema = z.number().pipe(z.coerce.date());
@@ -128,22 +137,30 @@ async function decodeRenewalInfo(verifier: SignedDataVerifier, jws: string): Pro
   };
 }
 
-async function decodeNotification(
+async function decodeSubscriptionState(
   verifier: SignedDataVerifier,
-  jws: string,
-): Promise<StoreNotification> {
-  const { data = {}, ...fields } = await verifier.verifyAndDecodeNotification(jws);
-  const { signedTransactionInfo, signedRenewalInfo } = data;
-  const payload = notificationPayloadSchema.parse(fields);
+  { signedTransactionInfo, signedRenewalInfo }: SignedSubscriptionState,
+): Promise<SubscriptionState> {
   return {
-    notificationUuid: payload.notificationUUID,
-    notificationType: payload.notificationType,
     storeTransaction: signedTransactionInfo
       ? await decodeTransaction(verifier, signedTransactionInfo)
       : undefined,
     renewalInfo: signedRenewalInfo
       ? await decodeRenewalInfo(verifier, signedRenewalInfo)
       : undefined,
+  };
+}
+
+async function decodeNotification(
+  verifier: SignedDataVerifier,
+  jws: string,
+): Promise<StoreNotification> {
+  const { data = {}, ...fields } = await verifier.verifyAndDecodeNotification(jws);
+  const payload = notificationPayloadSchema.parse(fields);
+  return {
+    notificationUuid: payload.notificationUUID,
+    notificationType: payload.notificationType,
+    ...(await decodeSubscriptionState(verifier, data)),
   };
 }
 
@@ -173,6 +190,15 @@ export async function verifyTransaction(
     throw new ApiError('invalid_transaction', { reason: 'UNKNOWN_PRODUCT_ID' });
   }
   return storeTransaction;
+}
+
+export function verifySubscriptionState(
+  context: ServiceContext,
+  signedState: SignedSubscriptionState,
+): Promise<SubscriptionState> {
+  return verifySignedData(context, signedState.signedTransactionInfo ?? '', verifier =>
+    decodeSubscriptionState(verifier, signedState),
+  );
 }
 
 export function verifyNotification(

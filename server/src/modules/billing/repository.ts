@@ -32,6 +32,11 @@ export function getSubscription(
     .executeTakeFirstOrThrow();
 }
 
+export async function findOriginalTransactionIds({ database }: DatabaseContext): Promise<string[]> {
+  const rows = await database.selectFrom('subscriptions').select('originalTransactionId').execute();
+  return rows.map(row => row.originalTransactionId);
+}
+
 export async function updateSubscription(
   { database }: DatabaseContext,
   originalTransactionId: string,
