@@ -3,16 +3,13 @@ import { toRadians, type Coordinates } from '@sidefoot/api-contract/distance';
 import { Touchable } from '@ui/shared/components/Touchable';
 import type { MapViewProps } from '@ui/shared/maps/MapViewProps';
 import { MarkerGraphic } from '@ui/shared/maps/MarkerGraphic';
-import { useTheme } from '@ui/shared/theme';
-import { useId, useState, type MouseEvent, type ReactNode } from 'react';
+import { useState, type MouseEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const GRID_SIZE = 36;
+import { MapBackdrop } from './MapBackdrop';
 
-/** Stands in for Google's map: the markers at their true relative positions, on a plain grid. */
+/** Stands in for Google's map: the markers at their true relative positions, on a drawn backdrop. */
 export function SvgMapView({ region, markers, bottomInset = 0, onPress }: MapViewProps): ReactNode {
-  const { colors } = useTheme();
-  const patternId = useId();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
 
   const lonScale = Math.cos(toRadians(region.lat));
@@ -40,16 +37,7 @@ export function SvgMapView({ region, markers, bottomInset = 0, onPress }: MapVie
       onLayout={event => setSize(event.nativeEvent.layout)}
     >
       <svg width="100%" height="100%" onClick={handleClick}>
-        <pattern id={patternId} width={GRID_SIZE} height={GRID_SIZE} patternUnits="userSpaceOnUse">
-          <rect
-            width={GRID_SIZE}
-            height={GRID_SIZE}
-            fill={colors.border}
-            stroke={colors.surface}
-            strokeWidth={2}
-          />
-        </pattern>
-        <rect width="100%" height="100%" fill={`url(#${patternId})`} />
+        <MapBackdrop {...toOffsets(region)} />
       </svg>
       {markers.map(marker => (
         <Touchable
