@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radii, spacing, TONES, useTheme, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
+
+/** At the default font scale. In a shorter window, the full padding pushes the action out of view. */
+const MIN_HEIGHT_FOR_FULL_PADDING = 640;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -24,9 +27,17 @@ export function EmptyState({
 }: EmptyStateProps): ReactNode {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_HEIGHT_FOR_FULL_PADDING;
   return (
-    <Column gap="lg" style={styles.container}>
-      <View style={[styles.illustration, { backgroundColor: colors[background] }]}>
+    <Column gap={isCompact ? 'md' : 'lg'} style={[styles.container, isCompact && styles.compact]}>
+      <View
+        style={[
+          styles.illustration,
+          isCompact && styles.compact,
+          { backgroundColor: colors[background] },
+        ]}
+      >
         <Icon name={icon} size="illustration" color={foreground} />
       </View>
       <Column gap="xs">
@@ -55,4 +66,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
     borderRadius: radii.card,
   },
+  compact: { paddingVertical: spacing.sm },
 });

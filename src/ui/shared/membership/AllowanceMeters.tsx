@@ -50,7 +50,7 @@ function Meter({
       gap="xs"
       style={styles.meter}
     >
-      <Row style={styles.heading}>
+      <Row gap="xs" style={styles.heading}>
         <AppText variant="label" color="textSecondary">
           {name}
         </AppText>
@@ -75,7 +75,7 @@ function Meter({
 /** A row of a CardGroup with this month's joins and creations. */
 export function AllowanceMeters({ membership }: { membership: Membership }): ReactNode {
   return (
-    <Row gap="lg" wraps style={styles.meters}>
+    <Row gap="xxl" wraps style={styles.meters}>
       <Meter membership={membership} action="join" />
       <Meter membership={membership} action="create" />
     </Row>
@@ -84,7 +84,7 @@ export function AllowanceMeters({ membership }: { membership: Membership }): Rea
 
 const styles = StyleSheet.create({
   meters: { padding: spacing.lg, paddingTop: spacing.md },
-  meter: { flexGrow: 1, minWidth: '42%', maxWidth: '100%' },
+  meter: { flexGrow: 1, minWidth: '38%', maxWidth: '100%' },
   heading: { alignItems: 'baseline', justifyContent: 'space-between' },
   segment: { flex: 1, height: sizes.bar, borderRadius: radii.full },
 });
