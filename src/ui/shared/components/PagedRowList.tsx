@@ -9,6 +9,8 @@ import { Column } from './Stack';
 
 interface PagedRowListProps<Item> {
   query: PagedQuery<Item>;
+  /** The query's items by default. */
+  items?: Item[];
   emptyState: ReactElement;
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
@@ -17,6 +19,7 @@ interface PagedRowListProps<Item> {
 /** A paged query as one card of rows, with all its states. It fills the free space of the screen. */
 export function PagedRowList<Item>({
   query,
+  items = query.data ?? [],
   emptyState,
   getKey,
   renderRow,
@@ -24,7 +27,7 @@ export function PagedRowList<Item>({
   return (
     <Column isFlexible>
       <QueryContent query={query} skeleton={<RowListSkeleton />}>
-        {items => (
+        {() => (
           <PagedList
             query={query}
             data={items}

@@ -3,13 +3,10 @@ import { queryKeys } from '@data/query/queryKeys';
 import type { Venue } from '@sidefoot/api-contract';
 import { ActionBar } from '@ui/shared/components/ActionBar';
 import { Button } from '@ui/shared/components/Button';
-import { CardSegment } from '@ui/shared/components/Card';
 import { EmptyState } from '@ui/shared/components/EmptyState';
 import { ListRow } from '@ui/shared/components/ListRow';
 import { OfflineBanner } from '@ui/shared/components/OfflineBanner';
-import { PagedList } from '@ui/shared/components/PagedList';
-import { QueryContent } from '@ui/shared/components/QueryContent';
-import { RowListSkeleton } from '@ui/shared/components/Skeleton';
+import { PagedRowList } from '@ui/shared/components/PagedRowList';
 import { Column, Row } from '@ui/shared/components/Stack';
 import { Toolbar } from '@ui/shared/components/Toolbar';
 import { useServices } from '@ui/shared/context/ServicesContext';
@@ -57,39 +54,31 @@ export function VenuePickerScreen({ navigation, route }: ScreenProps<'VenuePicke
           onChangeText={setSearchText}
         />
       </Toolbar>
-      <Column isFlexible>
-        <QueryContent query={query} skeleton={<RowListSkeleton />}>
-          {() => (
-            <PagedList
-              query={query}
-              data={venues}
-              keyExtractor={venue => venue.id}
-              ListEmptyComponent={
-                <EmptyState
-                  icon="soccer-field"
-                  title={t('venues.emptyTitle', { city: city.name })}
-                  message={t('venues.emptyMessage')}
-                />
-              }
-              renderItem={({ item: venue, index }) => (
-                <CardSegment isFirst={index === 0} isLast={index === venues.length - 1}>
-                  <Row gap="xxs" style={styles.row}>
-                    <Column isFlexible>
-                      <ListRow
-                        icon="soccer-field"
-                        title={venue.name}
-                        subtitle={`${venue.address} · ${venue.cityName}`}
-                        onPress={() => selectVenue(venue)}
-                      />
-                    </Column>
-                    <FavoriteButton venue={venue} favorites={favorites} />
-                  </Row>
-                </CardSegment>
-              )}
-            />
-          )}
-        </QueryContent>
-      </Column>
+      <PagedRowList
+        query={query}
+        items={venues}
+        getKey={venue => venue.id}
+        emptyState={
+          <EmptyState
+            icon="soccer-field"
+            title={t('venues.emptyTitle', { city: city.name })}
+            message={t('venues.emptyMessage')}
+          />
+        }
+        renderRow={venue => (
+          <Row gap="xxs" style={styles.row}>
+            <Column isFlexible>
+              <ListRow
+                icon="soccer-field"
+                title={venue.name}
+                subtitle={`${venue.address} · ${venue.cityName}`}
+                onPress={() => selectVenue(venue)}
+              />
+            </Column>
+            <FavoriteButton venue={venue} favorites={favorites} />
+          </Row>
+        )}
+      />
       <ActionBar>
         <Button
           variant="secondary"
