@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { citySchema } from './cities';
-import { cityIdSchema, skillLevelSchema, weekdaySchema } from './common';
+import { cityIdSchema, createIntegerSchema, skillLevelSchema, weekdaySchema } from './common';
 import { RADIUS_KM } from './constants';
 
 function toSortedSet<Value extends number>(values: Value[]): Value[] {
@@ -10,8 +10,7 @@ function toSortedSet<Value extends number>(values: Value[]): Value[] {
 
 export const savedSearchBodySchema = z.object({
   cityId: cityIdSchema,
-  /** Not an integer, because the app offers whole miles too. */
-  radiusKm: z.number().min(RADIUS_KM.min).max(RADIUS_KM.max),
+  radiusKm: createIntegerSchema(RADIUS_KM),
   /** Empty for every level. */
   levels: z.array(skillLevelSchema).overwrite(toSortedSet),
   /** Weekdays at the venue. Empty for every day. */

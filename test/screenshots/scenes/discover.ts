@@ -76,7 +76,8 @@ export const scenes = {
     await signInAs(page, 'player');
     await chooseCity(page, 'munchen', /^Munich Bavaria/);
     await pressButton(page, 'Filters');
-    await page.getByRole('radio', { name: '1 mi', exact: true }).click();
+    await page.getByRole('checkbox', { name: 'Beginner' }).click();
+    await page.getByRole('radio', { name: '2 mi', exact: true }).click();
     await pressButton(page, 'Show matches');
   },
   async loading(page) {

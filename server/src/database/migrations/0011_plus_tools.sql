@@ -26,7 +26,7 @@ create table saved_searches (
   sequence_number bigint generated always as identity,
   user_id uuid not null references users,
   city_id text collate "C" not null references cities,
-  radius_km float8 not null,
+  radius_km integer not null,
   -- Sorted. An empty array accepts every value.
   levels smallint[] not null,
   weekdays integer[] not null,

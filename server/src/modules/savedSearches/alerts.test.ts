@@ -186,6 +186,7 @@ it('returns 404 for a change to the alert of another user', async () => {
 
 it.each([
   ['radiusKm', 51],
+  ['radiusKm', 2.5],
   ['levels', [6]],
   ['weekdays', [0]],
   ['weekdays', 5],

@@ -37,6 +37,8 @@ interface Formatters {
   formatWeeklyTime: (weekday: Weekday, time: TimeOfDay) => string;
   /** "1.2 mi" or "25 km", as the device is set. */
   formatDistance: (distanceKm: number) => string;
+  /** Like formatDistance, in whole units. */
+  formatRadius: (radiusKm: number) => string;
 }
 
 function findRelativeDay(
@@ -71,6 +73,15 @@ export function useFormatters(): Formatters {
     );
   }
 
+  /** fractionDigits applies below 10 units. */
+  function formatLength(lengthKm: number, fractionDigits: number): string {
+    const isMetric = deviceLocale.usesMetricSystem();
+    const distance = isMetric ? lengthKm : lengthKm / KM_PER_MILE;
+    return t(isMetric ? 'common.kilometers' : 'common.miles', {
+      distance: Number(distance.toFixed(distance < 10 ? fractionDigits : 0)),
+    });
+  }
+
   return {
     toDeviceDate,
     formatTime,
@@ -93,12 +104,7 @@ export function useFormatters(): Formatters {
       t('common.everyDay'),
     formatWeeklyTime: (weekday, time) =>
       t('common.weeklyTime', { weekday: t(`common.weekdays.${weekday}`), time: formatTime(time) }),
-    formatDistance(distanceKm) {
-      const isMetric = deviceLocale.usesMetricSystem();
-      const distance = isMetric ? distanceKm : distanceKm / KM_PER_MILE;
-      return t(isMetric ? 'common.kilometers' : 'common.miles', {
-        distance: Number(distance.toFixed(distance < 10 ? 1 : 0)),
-      });
-    },
+    formatDistance: distanceKm => formatLength(distanceKm, 1),
+    formatRadius: radiusKm => formatLength(radiusKm, 0),
   };
 }

@@ -11,8 +11,8 @@ import { useFormatters } from '../hooks/useFormatters';
 import { LevelChoices } from './LevelChoices';
 
 const METRIC_RADII_KM = [RADIUS_KM.min, 5, 10, DEFAULT_RADIUS_KM, RADIUS_KM.max];
-/** These read as whole miles. */
-const IMPERIAL_RADII_KM = [1.6, 4.8, 9.7, DEFAULT_RADIUS_KM, RADIUS_KM.max];
+/** The first three are within 0.15 of 2, 5 and 10 miles. */
+const IMPERIAL_RADII_KM = [3, 8, 16, DEFAULT_RADIUS_KM, RADIUS_KM.max];
 
 interface SearchFieldsProps {
   cityName: string;
@@ -24,7 +24,7 @@ interface SearchFieldsProps {
 export function SearchFields({ cityName, filters, onChange }: SearchFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { deviceLocale } = useServices();
-  const { formatDistance } = useFormatters();
+  const { formatRadius } = useFormatters();
   const radiiKm = deviceLocale.usesMetricSystem() ? METRIC_RADII_KM : IMPERIAL_RADII_KM;
   const radiusLabel = t('discover.filters.radius', { city: cityName });
 
@@ -49,7 +49,7 @@ export function SearchFields({ cityName, filters, onChange }: SearchFieldsProps)
       <FormField label={radiusLabel}>
         <ChoiceGroup
           label={radiusLabel}
-          choices={radiiKm.map(value => ({ value, label: formatDistance(value) }))}
+          choices={radiiKm.map(value => ({ value, label: formatRadius(value) }))}
           value={filters.radiusKm}
           onChange={radiusKm => onChange({ radiusKm })}
         />

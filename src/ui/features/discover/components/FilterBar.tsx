@@ -18,7 +18,7 @@ import { FilterForm } from './FilterForm';
 export function FilterBar({ search }: { search: DiscoverSearch }): ReactNode {
   const { filters, updateFilters } = search;
   const { t } = useTranslation();
-  const { formatDistance, formatWeekdays } = useFormatters();
+  const { formatRadius, formatWeekdays } = useFormatters();
   const [openSheet, setOpenSheet] = useState<'filters' | 'levels'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const activeCount = countActiveFilters(filters);
@@ -62,7 +62,7 @@ export function FilterBar({ search }: { search: DiscoverSearch }): ReactNode {
           onPress={() => setOpenSheet('filters')}
         >
           <AppText variant="caption" color="textSecondary">
-            {t('discover.filters.within', { distance: formatDistance(filters.radiusKm) })}
+            {t('discover.filters.within', { distance: formatRadius(filters.radiusKm) })}
           </AppText>
         </Touchable>
       </ChipScroller>

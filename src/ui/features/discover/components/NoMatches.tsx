@@ -17,14 +17,14 @@ interface NoMatchesProps {
 function EmptyArea({ search: { city, filters, replaceSearch } }: NoMatchesProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDistance } = useFormatters();
+  const { formatRadius } = useFormatters();
   return (
     <>
       <EmptyState
         icon="soccer-field"
         title={t('discover.emptyArea.title')}
         message={t('discover.emptyArea.message', {
-          distance: formatDistance(filters.radiusKm),
+          distance: formatRadius(filters.radiusKm),
           city: city.name,
         })}
         action={{

@@ -59,7 +59,7 @@ function AlertSwitch({ search, isDisabled }: SavedSearchCardProps): ReactNode {
 export function SavedSearchCard({ search, isDisabled }: SavedSearchCardProps): ReactNode {
   const { city, radiusKm, levels, weekdays } = search;
   const { t } = useTranslation();
-  const { formatDistance, formatWeekdays } = useFormatters();
+  const { formatRadius, formatWeekdays } = useFormatters();
   const openDiscover = useOpenDiscover();
   const deletion = useApiMutation(queryKeys.savedSearches, api =>
     deleteSavedSearch(api, search.id),
@@ -76,7 +76,7 @@ export function SavedSearchCard({ search, isDisabled }: SavedSearchCardProps): R
             <Column gap="xxs">
               <AppText variant="heading">{formatCityName(city)}</AppText>
               <AppText variant="label" color="textSecondary">
-                {t('discover.filters.within', { distance: formatDistance(radiusKm) })} ·{' '}
+                {t('discover.filters.within', { distance: formatRadius(radiusKm) })} ·{' '}
                 {formatWeekdays(weekdays)}
               </AppText>
             </Column>
