@@ -132,6 +132,20 @@ it('disables sending and keeps the messages while offline', async () => {
   expect(screen.getByText('Who has a ball?')).toBeOnTheScreen();
 });
 
+it('offers no Retry to a player who is removed while the chat is open', async () => {
+  const { conversationId, match, recipient } = await server.createTestMatchChat();
+  await waitForSocket((await renderApp({ user: recipient })).services);
+  openScreen('Conversation', { conversationId });
+  await screen.findByText('No messages yet');
+
+  await server.sendRequest(`DELETE /matches/${match.id}/roster/${recipient.id}`, {
+    user: { id: match.organizerId },
+  });
+
+  await screen.findByText('This chat is no longer available to you.');
+  expect(screen.queryByText('Retry')).not.toBeOnTheScreen();
+});
+
 it('restores unsent text after a restart', async () => {
   const { conversationId, device } = await openChat();
   await fillField('Write a message', 'Half a thought');

@@ -18,7 +18,7 @@ function isAccessLost(error: Error | null): boolean {
   return error instanceof ApiError && (error.status === 403 || error.status === 404);
 }
 
-/** Renders a query's data, or its loading, offline or error state. */
+/** Renders a query's data, or its loading, offline, unavailable or error state. */
 export function QueryContent<Data>({
   query,
   skeleton,
@@ -27,7 +27,17 @@ export function QueryContent<Data>({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 
-  if (query.data !== undefined && !isAccessLost(query.error)) {
+  if (isAccessLost(query.error)) {
+    return (
+      <EmptyState
+        icon="eye-off-outline"
+        tone="neutral"
+        title={t('common.errors.unavailableTitle')}
+        message={getErrorMessage(query.error)}
+      />
+    );
+  }
+  if (query.data !== undefined) {
     return children(query.data);
   }
   if (!isOnline) {

@@ -59,6 +59,7 @@ export const common = {
   legal: { terms: 'Terms', privacy: 'Privacy Policy' },
   errors: {
     loadTitle: 'Couldn’t load this',
+    unavailableTitle: 'Not available',
     crashTitle: 'Something went wrong',
     network: 'Sidefoot can’t be reached. Check your connection and try again.',
     unexpected: 'Something unexpected happened. Try again.',
