@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   fillField,
@@ -48,6 +48,30 @@ it('shows a new post in the feed', async () => {
   await pressButton('Post');
 
   expect(await screen.findByText('Game on Wednesday?')).toBeOnTheScreen();
+});
+
+it('stays in the group when the post form was closed before its response', async () => {
+  const { groupId, member } = await server.createTestGroup();
+  const { services } = await renderApp({ user: member });
+  openScreen('Group', { groupId });
+  await pressButton('Post to the group');
+  await fillField('What’s on your mind?', 'Game on Wednesday?');
+  let resolveResponse;
+  const response = new Promise(resolve => (resolveResponse = resolve));
+  const sendRequest = services.api.request.bind(services.api);
+  jest
+    .spyOn(services.api, 'request')
+    .mockImplementation((method, ...rest) =>
+      method === 'POST' ? response : sendRequest(method, ...rest),
+    );
+  await pressButton('Post');
+  await pressButton('Close');
+  await pressDialogButton('Discard');
+  await screen.findByText('No posts yet');
+
+  await act(async () => resolveResponse());
+
+  expect(screen.getByText('No posts yet')).toBeOnTheScreen();
 });
 
 it('sends a comment as a reply after Reply is pressed', async () => {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../components/ConfirmProvider';
 
-/** Asks before the user leaves a screen with unsaved input. Call the returned function before leaving after a save. */
-export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
+/** Asks before the user leaves a screen with unsaved input. After a save, navigate through the returned function. */
+export function useDiscardGuard(hasUnsavedInput: boolean): (navigate: () => void) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const askConfirmation = useConfirm();
@@ -27,7 +27,11 @@ export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
     });
   });
 
-  return () => {
+  return navigate => {
     isLeavingAllowed.current = true;
+    // The user may have left while the request was running.
+    if (navigation.isFocused()) {
+      navigate();
+    }
   };
 }

@@ -23,12 +23,11 @@ export function CreateGroupScreen({ navigation, route }: ScreenProps<'CreateGrou
   const form = useForm<GroupFormValues>({
     defaultValues: { name: '', description: '', city: route.params.city },
   });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const leaveAfterSave = useDiscardGuard(form.formState.isDirty);
   const submitForm = useFormSubmit(form, async ({ city, ...fields }) => {
     const group = await createGroup(api, { ...fields, cityId: city.id }, idempotencyKey);
     void queryClient.invalidateQueries({ queryKey: queryKeys.allGroups });
-    allowLeaving();
-    navigation.replace('Group', { groupId: group.id });
+    leaveAfterSave(() => navigation.replace('Group', { groupId: group.id }));
   });
 
   return (

@@ -18,12 +18,11 @@ export function EditGroupScreen({ navigation, route }: ScreenProps<'EditGroup'>)
   const { api } = useServices();
   const queryClient = useQueryClient();
   const form = useForm<GroupFormValues>({ defaultValues: { name, description } });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const leaveAfterSave = useDiscardGuard(form.formState.isDirty);
   const submitForm = useFormSubmit(form, async values => {
     queryClient.setQueryData(queryKeys.group(id), await editGroup(api, id, values));
     void queryClient.invalidateQueries({ queryKey: queryKeys.allConversations });
-    allowLeaving();
-    navigation.goBack();
+    leaveAfterSave(() => navigation.goBack());
   });
 
   return (

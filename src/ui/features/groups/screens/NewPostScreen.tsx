@@ -31,7 +31,7 @@ export function NewPostScreen({ navigation, route }: ScreenProps<'NewPost'>): Re
   const uploads = useUploads();
   const sourceActions = Object.values(useFilePicker(uploads.remainingCount, uploads.addFile));
   const form = useForm({ defaultValues: { body: '' } });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty || uploads.items.length > 0);
+  const leaveAfterSave = useDiscardGuard(form.formState.isDirty || uploads.items.length > 0);
 
   const submitForm = useFormSubmit(form, async ({ body }) => {
     if (!uploads.isComplete) {
@@ -41,8 +41,7 @@ export function NewPostScreen({ navigation, route }: ScreenProps<'NewPost'>): Re
     const attachmentIds = uploads.attachments.map(attachment => attachment.id);
     await createPost(api, route.params.groupId, { body, attachmentIds }, idempotencyKey);
     void queryClient.invalidateQueries({ queryKey: queryKeys.allGroups });
-    allowLeaving();
-    navigation.goBack();
+    leaveAfterSave(() => navigation.goBack());
   });
 
   return (

@@ -48,7 +48,7 @@ export function CreateMatchScreen({ navigation, route }: ScreenProps<'CreateMatc
   });
   const matchCount = useWatch({ control: form.control, name: 'repeatWeeks' }) ?? 1;
   const { isDirty, isSubmitting } = form.formState;
-  const allowLeaving = useDiscardGuard(isDirty);
+  const leaveAfterSave = useDiscardGuard(isDirty);
 
   function applyTemplate(selectedTemplate: Template): void {
     setTemplate(selectedTemplate);
@@ -78,8 +78,7 @@ export function CreateMatchScreen({ navigation, route }: ScreenProps<'CreateMatc
     try {
       const match = await createMatch(api, body, idempotencyKey);
       queryClient.setQueryData(queryKeys.match(match.id), match);
-      allowLeaving();
-      navigation.replace('MatchDetail', { matchId: match.id });
+      leaveAfterSave(() => navigation.replace('MatchDetail', { matchId: match.id }));
     } catch (error) {
       handleRejection(error);
     }

@@ -32,14 +32,13 @@ export function EditMatchScreen({ navigation, route }: ScreenProps<'EditMatch'>)
   });
   const form = useForm<MatchFormValues>({ defaultValues: toFormValues(match) });
   const { isDirty, isSubmitting } = form.formState;
-  const allowLeaving = useDiscardGuard(isDirty);
+  const leaveAfterSave = useDiscardGuard(isDirty);
 
   async function saveChanges(values: MatchFormValues): Promise<void> {
     const editedMatch = await editMatch(api, match.id, getMatchChanges(match, values));
     queryClient.setQueryData(queryKeys.match(match.id), editedMatch);
     void queryClient.invalidateQueries({ queryKey: queryKeys.allMatches });
-    allowLeaving();
-    navigation.goBack();
+    leaveAfterSave(() => navigation.goBack());
   }
   const submitForm = useFormSubmit(form, saveChanges, FORM_FIELDS_BY_REQUEST_FIELD);
 

@@ -21,12 +21,11 @@ export function NewTemplateScreen({ navigation }: ScreenProps<'NewTemplate'>): R
   const mutation = useSaveTemplate();
   const form = useForm<MatchFormValues>({ defaultValues: useDefaultValues(city) });
   const [date, time] = useWatch({ control: form.control, name: ['date', 'time'] });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const leaveAfterSave = useDiscardGuard(form.formState.isDirty);
 
   async function saveValues(values: MatchFormValues): Promise<void> {
     await mutation.mutateAsync(values);
-    allowLeaving();
-    navigation.goBack();
+    leaveAfterSave(() => navigation.goBack());
   }
   const submitForm = useFormSubmit(form, saveValues, FORM_FIELDS_BY_REQUEST_FIELD);
 

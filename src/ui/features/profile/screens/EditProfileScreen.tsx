@@ -17,11 +17,10 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   const form = useForm<ProfileFormValues>({
     defaultValues: { displayName, position, skillLevel, city },
   });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const leaveAfterSave = useDiscardGuard(form.formState.isDirty);
   const submitForm = useFormSubmit(form, async values => {
     await saveProfile(values);
-    allowLeaving();
-    navigation.goBack();
+    leaveAfterSave(() => navigation.goBack());
   });
 
   return (

@@ -35,7 +35,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
   const showToast = useShowToast();
   const [idempotencyKey] = useState(() => generateUuid());
   const form = useForm<ReportFormValues>({ defaultValues: { note: '', blocksAuthor: false } });
-  const allowLeaving = useDiscardGuard(form.formState.dirtyFields.note === true);
+  const leaveAfterSave = useDiscardGuard(form.formState.dirtyFields.note === true);
 
   const submitForm = useFormSubmit(form, async ({ reason, note, blocksAuthor }) => {
     await createReport(api, { ...target, reason, note }, idempotencyKey);
@@ -46,8 +46,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
       );
     }
     showToast(t('reports.form.sent'));
-    allowLeaving();
-    navigation.pop(blocksAuthor && closesScreenOnBlock ? 2 : 1);
+    leaveAfterSave(() => navigation.pop(blocksAuthor && closesScreenOnBlock ? 2 : 1));
   });
 
   return (

@@ -40,14 +40,13 @@ export function NewSavedSearchScreen({
   const { hasPlus } = usePlusAccess();
   const form = useForm<SearchFormValues>({ defaultValues: { ...route.params, alertOn: true } });
   const cityName = useWatch({ control: form.control, name: 'city' }).name;
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const leaveAfterSave = useDiscardGuard(form.formState.isDirty);
 
   const submitForm = useFormSubmit(form, async ({ city, filters, alertOn }) => {
     const { radiusKm, levels, weekdays } = filters;
     await saveSearch(api, { cityId: city.id, radiusKm, levels, weekdays, alertOn });
     void refetchAfterChange(queryClient, queryKeys.savedSearches);
-    allowLeaving();
-    navigation.goBack();
+    leaveAfterSave(() => navigation.goBack());
     showToast(t('savedSearches.saved'));
     if (alertOn) {
       requestAlertPermission();

@@ -38,16 +38,15 @@ export function NewVenueScreen({ navigation, route }: ScreenProps<'NewVenue'>): 
     defaultValues: { ...initialValues, address: '', pin: null },
   });
   const city = useWatch({ control: form.control, name: 'city' });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const leaveAfterSave = useDiscardGuard(form.formState.isDirty);
   const submitForm = useFormSubmit(form, async ({ name, address, pin }) => {
     const venue = await createVenue(api, { name, address, cityId: city.id, ...pin });
     if (pin && (venue.lat !== pin.lat || venue.lon !== pin.lon)) {
       showToast(t('venues.pin.alreadyPlaced', { name: venue.name }));
     }
     sendPickedVenue(pickerId, venue);
-    allowLeaving();
     // Closes the venue picker too.
-    navigation.pop(2);
+    leaveAfterSave(() => navigation.pop(2));
   });
 
   return (
