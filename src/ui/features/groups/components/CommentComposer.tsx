@@ -14,6 +14,7 @@ interface CommentComposerProps {
   autoFocus?: boolean;
   replyTarget: Comment | undefined;
   onReplyEnd: () => void;
+  onSent: (commentId: string) => void;
 }
 
 export function CommentComposer({
@@ -21,6 +22,7 @@ export function CommentComposer({
   autoFocus,
   replyTarget,
   onReplyEnd,
+  onSent,
 }: CommentComposerProps): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useDraftText(postId);
@@ -35,7 +37,7 @@ export function CommentComposer({
   }
 
   const commentMutation = useApiMutation(queryKeys.allGroups, async api => {
-    await createComment(
+    const comment = await createComment(
       api,
       postId,
       { body: text, parentCommentId: replyTarget?.id },
@@ -44,6 +46,7 @@ export function CommentComposer({
     // The user may have kept typing while the request was running.
     changeText(latestText.current.replace(text, '').trimStart());
     onReplyEnd();
+    onSent(comment.id);
   });
 
   return (

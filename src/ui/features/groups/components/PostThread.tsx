@@ -2,7 +2,8 @@ import { fetchComments } from '@data/endpoints/posts';
 import { queryKeys } from '@data/query/queryKeys';
 import { isGroupMember } from '@domain/groups';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import type { Group, Post } from '@sidefoot/api-contract';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { Comment, Group, Post } from '@sidefoot/api-contract';
 import { EmptyState } from '@ui/shared/components/EmptyState';
 import { OfflineBanner } from '@ui/shared/components/OfflineBanner';
 import { PagedList } from '@ui/shared/components/PagedList';
@@ -13,10 +14,11 @@ import { useServices } from '@ui/shared/context/ServicesContext';
 import { usePagedQuery } from '@ui/shared/hooks/usePagedQuery';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
 import { spacing } from '@ui/shared/theme';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useScrollToComment } from '../hooks/useScrollToComment';
 import { CommentComposer } from './CommentComposer';
 import { CommentItem } from './CommentItem';
 import { ContentMenu, type MenuTarget } from './ContentMenu';
@@ -34,6 +36,8 @@ export function PostThread({ post, group }: { post: Post; group: Group }): React
   });
   const [menuTarget, setMenuTarget] = useState<MenuTarget>();
   const [replyTargetId, setReplyTargetId] = useState(replyToId);
+  const listRef = useRef<FlashListRef<Comment>>(null);
+  const scrollToComment = useScrollToComment(listRef, query);
   const isMember = isGroupMember(group);
 
   const footer = isMember ? (
@@ -42,6 +46,7 @@ export function PostThread({ post, group }: { post: Post; group: Group }): React
       autoFocus={focusesComposer}
       replyTarget={query.data?.find(comment => comment.id === replyTargetId)}
       onReplyEnd={() => setReplyTargetId(undefined)}
+      onSent={scrollToComment}
     />
   ) : (
     <JoinGroupPrompt group={group} />
@@ -51,6 +56,7 @@ export function PostThread({ post, group }: { post: Post; group: Group }): React
     <ComposerScreen footer={footer}>
       <OfflineBanner savedAtMs={query.dataUpdatedAt} hasMargin />
       <PagedList
+        ref={listRef}
         query={query}
         data={query.data}
         keyExtractor={comment => comment.id}
