@@ -29,6 +29,8 @@ export interface Billing {
   restore(): Promise<Purchase[] | null>;
   /** Returns the unfinished and the active purchases, without a prompt. */
   listPurchases(): Promise<Purchase[]>;
+  /** Returns the latest purchase of each plan, even an expired or refunded one, without a prompt. */
+  listLatestPurchases(): Promise<Purchase[]>;
   /** Reports approvals, renewals and refunds. Returns a function that removes the listener. */
   onEntitlementChange(listener: (purchase: Purchase) => void): () => void;
   finishTransaction(transactionId: string): Promise<void>;

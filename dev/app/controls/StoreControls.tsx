@@ -28,6 +28,10 @@ export function StoreControls({ devApp: { billing, services } }: { devApp: DevAp
         onChange={purchaseOutcome => billing.setBehavior({ purchaseOutcome })}
       />
       <ActionGroup
+        title="Apple Account"
+        actions={{ 'switch to a new one': () => billing.resetStoreAccount() }}
+      />
+      <ActionGroup
         title="Subscription events"
         actions={{ approval: () => billing.approvePendingPurchase(), ...eventActions }}
       />

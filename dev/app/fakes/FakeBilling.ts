@@ -47,15 +47,12 @@ export class FakeBilling implements Billing {
     return this.listPurchases();
   }
 
-  async listPurchases(): Promise<Purchase[]> {
-    const appAccountToken = await this.storage.getItem(STORE_ACCOUNT_KEY);
-    if (appAccountToken === null) {
-      return [];
-    }
-    return sendHttpRequest(
-      `${this.apiUrl}/dev/store/entitlements?appAccountToken=${appAccountToken}`,
-      { method: 'GET' },
-    );
+  listPurchases(): Promise<Purchase[]> {
+    return this.fetchPurchases('entitlements');
+  }
+
+  listLatestPurchases(): Promise<Purchase[]> {
+    return this.fetchPurchases('latest-transactions');
   }
 
   onEntitlementChange(listener: (purchase: Purchase) => void): () => void {
@@ -85,6 +82,24 @@ export class FakeBilling implements Billing {
     const { plan, appAccountToken } = this.pendingOrder;
     this.pendingOrder = undefined;
     this.emitEntitlementChange(await this.createPurchase(plan, appAccountToken));
+  }
+
+  /** Simulates signing in to a new Apple Account. */
+  resetStoreAccount(): Promise<void> {
+    return this.storage.removeItem(STORE_ACCOUNT_KEY);
+  }
+
+  private async fetchPurchases(
+    resource: 'entitlements' | 'latest-transactions',
+  ): Promise<Purchase[]> {
+    const appAccountToken = await this.storage.getItem(STORE_ACCOUNT_KEY);
+    if (appAccountToken === null) {
+      return [];
+    }
+    return sendHttpRequest(
+      `${this.apiUrl}/dev/store/${resource}?appAccountToken=${appAccountToken}`,
+      { method: 'GET' },
+    );
   }
 
   private async createPurchase(plan: BillingPeriod, appAccountToken: string): Promise<Purchase> {

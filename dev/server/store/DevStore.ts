@@ -64,6 +64,13 @@ export class DevStore {
     return isActive ? [await this.signTransaction(subscription, latest, now)] : [];
   }
 
+  /** Like StoreKit's Transaction.latest, includes an expired or refunded transaction. */
+  async listLatestTransactions(appAccountToken: string, now: Date): Promise<SignedPurchase[]> {
+    return this.subscriptions.has(appAccountToken)
+      ? [await this.signLatestTransaction(appAccountToken, now)]
+      : [];
+  }
+
   /** Returns the signedPayload of each notification that the event causes. */
   async simulateEvent(appAccountToken: string, event: StoreEvent, now: Date): Promise<string[]> {
     const subscription = this.getSubscription(appAccountToken);

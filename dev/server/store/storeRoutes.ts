@@ -30,6 +30,12 @@ export function registerDevStoreRoutes(server: ApiServer, context: DevContext): 
     request => devStore.listEntitlements(request.query.appAccountToken, clock.now()),
   );
 
+  server.get(
+    '/dev/store/latest-transactions',
+    { config, schema: { querystring: accountSchema } },
+    request => devStore.listLatestTransactions(request.query.appAccountToken, clock.now()),
+  );
+
   server.post('/dev/store/events', { schema: { body: eventBodySchema } }, async request => {
     await deliverStoreEvent(context, request.userId, request.body.event);
     return devStore.signLatestTransaction(request.userId, clock.now());

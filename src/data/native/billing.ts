@@ -10,6 +10,7 @@ const androidBilling: Billing = {
   purchase: plan => Promise.reject(new Error(`Android has no product for plan=${plan}`)),
   restore: () => Promise.resolve([]),
   listPurchases: () => Promise.resolve([]),
+  listLatestPurchases: () => Promise.resolve([]),
   onEntitlementChange: () => () => undefined,
   finishTransaction: () => Promise.resolve(),
 };

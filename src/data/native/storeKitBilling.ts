@@ -39,6 +39,7 @@ export function createStoreKitBilling(storeKit: Spec): Billing {
       ];
       return [...new Map(purchases.map(purchase => [purchase.transactionId, purchase])).values()];
     },
+    listLatestPurchases: () => storeKit.getLatestTransactions(Object.values(PRODUCT_IDS)),
     onEntitlementChange(listener) {
       const subscription = storeKit.onTransactionUpdate(listener);
       return () => subscription.remove();

@@ -37,6 +37,16 @@ export const scenes = {
     await pressButton(page, /^Subscribe/);
     await page.getByRole('link', { name: 'Terms' }).scrollIntoViewIfNeeded();
   },
+  async linkedToOtherAccount(page) {
+    await openMembership(page);
+    await waitForText(page, '$39.99');
+    const error = { code: 'purchase_linked_to_other_account', message: '', userMessage: '' };
+    await page.route(/\/api\/billing\/transactions/, route =>
+      route.fulfill({ status: 409, json: { error } }),
+    );
+    await page.evaluate(() => window.previewApp.billing.purchase('yearly', crypto.randomUUID()));
+    await pressButton(page, /^Subscribe/);
+  },
   async gracePeriod(page) {
     await overrideMembership(page, {
       subscription: { billingPeriod: 'monthly', renewalStatus: 'grace_period' },

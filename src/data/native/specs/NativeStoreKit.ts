@@ -20,6 +20,7 @@ export interface Spec extends TurboModule {
   syncTransactions(): Promise<boolean>;
   getCurrentEntitlements(): Promise<NativePurchase[]>;
   getUnfinishedTransactions(): Promise<NativePurchase[]>;
+  getLatestTransactions(productIds: string[]): Promise<NativePurchase[]>;
   finishTransaction(transactionId: string): Promise<void>;
   readonly onTransactionUpdate: CodegenTypes.EventEmitter<NativePurchase>;
 }

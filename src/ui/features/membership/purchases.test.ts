@@ -136,6 +136,41 @@ it("reports that Restore found another account's subscription", async () => {
   expect(await screen.findByText(/belongs to another Sidefoot account/)).toBeOnTheScreen();
 });
 
+it.each(['cancellation', 'expiry'])(
+  "charges nothing when the store account has another account's subscription after its %s",
+  async event => {
+    const { device } = await openMembership();
+    const owner = await server.createTestUser();
+    await device.billing.purchase('monthly', owner.id);
+    await server.sendStoreEvent(owner.id, event);
+    const purchase = jest.spyOn(device.billing, 'purchase');
+
+    await pressButton(/^Subscribe/);
+
+    expect(await screen.findByText(/linked to another Sidefoot account/)).toBeOnTheScreen();
+    expect(purchase).not.toHaveBeenCalled();
+  },
+);
+
+it('delivers an earlier purchase instead of charging again', async () => {
+  const { user, device } = await openMembership();
+  await device.billing.purchase('monthly', user.id);
+
+  await pressButton('Subscribe for $39.99 a year');
+
+  expect(await screen.findByText('Monthly subscription')).toBeOnTheScreen();
+});
+
+it("subscribes again after the user's own subscription has expired", async () => {
+  const { user, device } = await openMembership();
+  await device.billing.purchase('monthly', user.id);
+  await server.sendStoreEvent(user.id, 'expiry');
+
+  await pressButton('Subscribe for $39.99 a year');
+
+  expect(await screen.findByText('Yearly subscription')).toBeOnTheScreen();
+});
+
 it.each([
   { event: 'cancellation', expectedText: /^Ends Fri, Jan 7, 2028/ },
   { event: 'gracePeriod', expectedText: /Update your payment method by Sat, Jan 23/ },

@@ -10,6 +10,7 @@ import { usePurchaseMutation } from '../hooks/usePurchaseMutation';
 const NOTICE_STYLES = {
   pending: { tone: 'warning', icon: 'timer-sand' },
   undelivered: { tone: 'warning', icon: 'cloud-off-outline' },
+  linkedToOtherAccount: { tone: 'warning', icon: 'alert-circle-outline' },
   failed: { tone: 'danger', icon: 'alert-circle-outline' },
 } as const;
 

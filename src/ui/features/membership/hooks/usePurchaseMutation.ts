@@ -1,5 +1,5 @@
 import { hasErrorCode } from '@data/api/errors';
-import { deliverPurchase } from '@data/purchases';
+import { deliverPurchase, deliverPurchases } from '@data/purchases';
 import { queryKeys } from '@data/query/queryKeys';
 import type { PurchaseResult } from '@domain/Billing';
 import type { BillingPeriod } from '@sidefoot/api-contract';
@@ -12,9 +12,9 @@ import { useTranslation } from 'react-i18next';
 import { refetchPlan } from '../refetchPlan';
 
 /** `undelivered` means that the store has charged the user and the server has not confirmed it. */
-type PurchaseOutcome = PurchaseResult['status'] | 'failed' | 'undelivered';
+type PurchaseOutcome = PurchaseResult['status'] | 'failed' | 'undelivered' | 'linkedToOtherAccount';
 
-/** Fails only when the server rejects the transaction, which no retry would change. */
+/** After a charge, it fails only when the server rejects the transaction, which no retry would change. */
 export function usePurchaseMutation(): UseMutationResult<PurchaseOutcome, Error, BillingPeriod> {
   const { t } = useTranslation();
   const services = useServices();
@@ -48,5 +48,18 @@ export function usePurchaseMutation(): UseMutationResult<PurchaseOutcome, Error,
     return 'purchased';
   }
 
-  return useMutation({ mutationFn: purchasePlan, onSettled: () => refetchPlan(queryClient) });
+  /** The store would renew its account's earlier subscription, whichever Sidefoot account owns it. */
+  async function subscribeToPlan(plan: BillingPeriod): Promise<PurchaseOutcome> {
+    switch (await deliverPurchases(services, await services.billing.listLatestPurchases())) {
+      case 'linkedToOtherAccount':
+        return 'linkedToOtherAccount';
+      case 'restored':
+        showToast(t('membership.restore.restored'));
+        return 'purchased';
+      case 'nothingFound':
+        return purchasePlan(plan);
+    }
+  }
+
+  return useMutation({ mutationFn: subscribeToPlan, onSettled: () => refetchPlan(queryClient) });
 }

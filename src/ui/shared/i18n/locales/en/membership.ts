@@ -81,6 +81,8 @@ export const membership = {
     purchased: 'Welcome to Sidefoot Plus',
     pending: 'Your purchase is waiting for approval. Plus starts as soon as it goes through.',
     failed: 'The store couldn’t complete the purchase. Try again.',
+    linkedToOtherAccount:
+      'You weren’t charged. Your Apple Account is linked to another Sidefoot account. Use Plus there, or delete that account to subscribe here.',
     undelivered:
       'Your purchase went through, but Plus isn’t active yet. We’ll try again automatically, or you can tap Restore purchases.',
   },
