@@ -94,6 +94,12 @@ describe('the Android manifest', () => {
     expect(permissionNames).toEqual(expect.arrayContaining(libraryPermissionNames));
   });
 
+  it('disables backups, whatever a library declares', () => {
+    expect(listElements(MANIFEST_PATH, 'application')).toMatchObject([
+      { allowBackup: 'false', replace: 'android:allowBackup' },
+    ]);
+  });
+
   it('opens the links that the server shares', () => {
     expect(listElements(MANIFEST_PATH, 'data')).toMatchObject([
       { scheme: APP_URL_SCHEME },

@@ -26,6 +26,7 @@
     <uses-feature android:name="android.hardware.location" android:required="false" />
 
     <!-- The React Native Gradle plugin sets usesCleartextTraffic to true in debug builds only. -->
+    <!-- TAndroidLame, a dependency of react-native-compressor, declares allowBackup="true". -->
     <application
         android:name=".MainApplication"
         android:label="@string/app_name"
@@ -33,7 +34,8 @@
         android:allowBackup="false"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}"
-        android:supportsRtl="true">
+        android:supportsRtl="true"
+        tools:replace="android:allowBackup">
 
         <meta-data android:name="com.google.android.geo.API_KEY" android:value="${googleMapsApiKey}" />
 
