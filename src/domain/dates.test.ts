@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
-import { parseCalendarDate, toCalendarDate, toTimeOfDay, toZonedDate } from './dates';
+import {
+  parseCalendarDate,
+  toCalendarDate,
+  toDeviceZonedDate,
+  toTimeOfDay,
+  toZonedDate,
+} from './dates';
 
 const instants = fc.date({
   min: new Date('1980-01-01'),
@@ -33,4 +39,10 @@ it('reads the wall clock at any UTC offset', () => {
       expect(`${toCalendarDate(zonedDate)}T${toTimeOfDay(zonedDate)}`).toBe(expected);
     }),
   );
+});
+
+it("reads the wall clock at the device's UTC offset", () => {
+  const date = toDeviceZonedDate(new Date('2027-01-08T02:30:00Z'), -480);
+
+  expect([toCalendarDate(date), toTimeOfDay(date)]).toEqual(['2027-01-07', '18:30']);
 });

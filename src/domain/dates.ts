@@ -1,6 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import type { Weekday } from '@sidefoot/api-contract';
 import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
 import { format } from 'date-fns/format';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
@@ -53,4 +54,12 @@ export function toZonedDate(instant: Date | string, utcOffsetMinutes: number): D
   const hours = String(Math.floor(Math.abs(utcOffsetMinutes) / 60)).padStart(2, '0');
   const minutes = String(Math.abs(utcOffsetMinutes) % 60).padStart(2, '0');
   return new TZDate(new Date(instant), `${utcOffsetMinutes < 0 ? '-' : '+'}${hours}:${minutes}`);
+}
+
+/**
+ * Like toZonedDate, for the device's own offset. Lists call it for every row, so it avoids TZDate,
+ * which offers each offset to Intl first: on Android, Hermes scans every zone name to reject it.
+ */
+export function toDeviceZonedDate(instant: Date, utcOffsetMinutes: number): Date {
+  return parseISO(addMinutes(instant, utcOffsetMinutes).toISOString().replace('Z', ''));
 }

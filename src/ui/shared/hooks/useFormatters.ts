@@ -2,7 +2,7 @@ import {
   parseCalendarDate,
   parseTimeOfDay,
   toCalendarDate,
-  toZonedDate,
+  toDeviceZonedDate,
   type CalendarDate,
   type TimeOfDay,
 } from '@domain/dates';
@@ -55,7 +55,8 @@ export function useFormatters(): Formatters {
   const { clock, deviceLocale } = useServices();
 
   function toDeviceDate(instant: Date | string): Date {
-    return toZonedDate(instant, deviceLocale.getUtcOffsetMinutes(new Date(instant)));
+    const date = new Date(instant);
+    return toDeviceZonedDate(date, deviceLocale.getUtcOffsetMinutes(date));
   }
 
   function formatTime(time: Date | TimeOfDay): string {
