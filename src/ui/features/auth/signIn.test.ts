@@ -89,6 +89,16 @@ it('acceptance check 10: rejects the sign-up of a user of 17', async () => {
   expect(await server.findStoredUser(email)).toBeUndefined();
 });
 
+it('opens the birth date picker 17 years before the current year', async () => {
+  const { device } = await renderApp();
+  await fillField('Code', await requestCode(await server.generateEmail()));
+
+  await pressButton(/^Date of birth/);
+
+  const { initialValue } = screen.getByTestId('date-time-picker').props;
+  expect(initialValue.getFullYear()).toBe(device.clock.now().getFullYear() - 17);
+});
+
 it('keeps the session after a restart', async () => {
   const { device } = await renderApp({ user: await server.createTestUser() });
 

@@ -21,6 +21,8 @@ interface DateTimeFieldProps<Values extends FieldValues>
     Omit<FormFieldProps, 'error'> {
   mode: DateTimePickerProps['mode'];
   placeholder?: string;
+  /** Where the picker opens while the field is empty. The default is the current time. */
+  defaultPickerValue?: Date;
   minimumDate?: CalendarDate;
   maximumDate?: CalendarDate;
 }
@@ -34,6 +36,7 @@ export function DateTimeField<Values extends FieldValues>({
   hint,
   mode,
   placeholder,
+  defaultPickerValue,
   minimumDate,
   maximumDate,
 }: DateTimeFieldProps<Values>): ReactNode {
@@ -71,7 +74,7 @@ export function DateTimeField<Values extends FieldValues>({
         isOpen={isPickerOpen}
         mode={mode}
         title={label}
-        initialValue={value ? parseValue(value) : clock.now()}
+        initialValue={value ? parseValue(value) : (defaultPickerValue ?? clock.now())}
         minimumDate={minimumDate ? parseCalendarDate(minimumDate) : undefined}
         maximumDate={maximumDate ? parseCalendarDate(maximumDate) : undefined}
         onConfirm={confirmValue}

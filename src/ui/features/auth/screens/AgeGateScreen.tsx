@@ -1,6 +1,6 @@
 import { hasErrorCode } from '@data/api/errors';
-import { toCalendarDate, type CalendarDate } from '@domain/dates';
-import { MIN_BIRTH_DATE } from '@sidefoot/api-contract/constants';
+import { parseCalendarDate, toCalendarDate, type CalendarDate } from '@domain/dates';
+import { MIN_AGE_YEARS, MIN_BIRTH_DATE } from '@sidefoot/api-contract/constants';
 import { CenteredScreen } from '@ui/shared/components/CenteredScreen';
 import { EmptyState } from '@ui/shared/components/EmptyState';
 import { DateTimeField } from '@ui/shared/forms/DateTimeField';
@@ -14,6 +14,11 @@ import { useTranslation } from 'react-i18next';
 
 import { StepIntro } from '../components/StepIntro';
 import { useSignIn } from '../hooks/useSignIn';
+
+/** Close to adults' years of birth, yet too late to pass the age gate unchanged. */
+function getDefaultBirthDate(now: Date): Date {
+  return parseCalendarDate(`${now.getFullYear() - MIN_AGE_YEARS + 1}-06-15`);
+}
 
 export function AgeGateScreen({ navigation, route }: ScreenProps<'AgeGate'>): ReactNode {
   const { t } = useTranslation();
@@ -66,6 +71,7 @@ export function AgeGateScreen({ navigation, route }: ScreenProps<'AgeGate'>): Re
         mode="birthDate"
         label={t('auth.ageGate.label')}
         placeholder={t('auth.ageGate.placeholder')}
+        defaultPickerValue={getDefaultBirthDate(now)}
         minimumDate={MIN_BIRTH_DATE}
         maximumDate={toCalendarDate(now)}
       />
