@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { typography, useTheme, type ColorName } from '../theme';
+import { fontScales, typography, useTheme, type ColorName } from '../theme';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
@@ -22,6 +22,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={fontScales.max}
       {...textProps}
       style={[
         styles.text,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, sizes, spacing, TONES, useTheme, type Tone } from '../theme';
+import { fontScales, radii, sizes, spacing, TONES, useTheme, type Tone } from '../theme';
 import { AppText } from './AppText';
 
 const MAX_EXACT_COUNT = 99;
@@ -19,7 +19,7 @@ export function CountBadge({ count, tone = 'primary' }: { count: number; tone?: 
   }
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
-      <AppText variant="badge" color={foreground} maxFontSizeMultiplier={1.3}>
+      <AppText variant="badge" color={foreground} maxFontSizeMultiplier={fontScales.compact}>
         {formatBadgeCount(count)}
       </AppText>
     </View>

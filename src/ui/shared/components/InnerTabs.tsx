@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, sizes, spacing } from '../theme';
+import { createThemedStyles, fontScales, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { CountBadge } from './CountBadge';
 import { Touchable } from './Touchable';
@@ -34,6 +34,7 @@ export function InnerTabs<Key extends string>({
               variant="tab"
               color={isSelected ? 'primary' : 'textSecondary'}
               numberOfLines={1}
+              maxFontSizeMultiplier={fontScales.compact}
             >
               {label}
             </AppText>

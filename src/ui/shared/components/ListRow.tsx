@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions } from 'react-native';
 
 import { sizes, spacing, typography } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Touchable } from './Touchable';
+
+/** `trailing` moves below the text rather than leave it less room than this. */
+const MIN_TEXT_WIDTH = 80;
 
 export interface ListRowProps {
   title: string;
@@ -36,6 +39,7 @@ export function ListRow({
   isDisabled,
   onPress,
 }: ListRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <Row gap="md" style={styles.row}>
       {icon ? (
@@ -43,18 +47,20 @@ export function ListRow({
       ) : (
         leading
       )}
-      <Column isFlexible>
-        <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
-          {title}
-          {titleSuffix ? <Text style={styles.titleSuffix}>{titleSuffix}</Text> : null}
-        </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
+      <Row gap="md" wraps isFlexible style={styles.body}>
+        <Column style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
+            {title}
+            {titleSuffix ? <Text style={styles.titleSuffix}>{titleSuffix}</Text> : null}
           </AppText>
-        )}
-      </Column>
-      {trailing}
+          {subtitle !== undefined && (
+            <AppText variant="caption" color="textSecondary">
+              {subtitle}
+            </AppText>
+          )}
+        </Column>
+        {trailing}
+      </Row>
       {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
     </Row>
   );
@@ -69,5 +75,8 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.listRow, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  body: { rowGap: spacing.xs },
+  // With flexShrink, Yoga would ignore the flexBasis of the row's only flexible child.
+  text: { flexGrow: 1, maxWidth: '100%' },
   titleSuffix: { fontWeight: typography.body.fontWeight },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '../theme';
+import { fontScales, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Column, Row } from './Stack';
 
@@ -19,7 +19,12 @@ export function TabScreen({ title, actions, children }: TabScreenProps): ReactNo
   return (
     <Column isFlexible style={{ paddingTop: insets.top }}>
       <Row style={styles.header}>
-        <AppText role="heading" variant="title" isFlexible>
+        <AppText
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={fontScales.compact}
+          isFlexible
+        >
           {title}
         </AppText>
         {actions}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
+import { fontScales } from '../theme';
 import { useInputStyles } from './inputStyles';
 
 interface SelectButtonProps {
@@ -28,6 +29,7 @@ export function SelectButton({
   onPress,
 }: SelectButtonProps): ReactNode {
   const styles = useInputStyles();
+  const maxLineCount = useWindowDimensions().fontScale > fontScales.compact ? 2 : 1;
   const text = value ?? placeholder;
 
   function openPicker(): void {
@@ -42,7 +44,7 @@ export function SelectButton({
       onPress={openPicker}
     >
       <Icon name={icon} color="primary" />
-      <AppText color={value ? 'text' : 'textSecondary'} numberOfLines={1} isFlexible>
+      <AppText color={value ? 'text' : 'textSecondary'} numberOfLines={maxLineCount} isFlexible>
         {text}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} color="textSecondary" />}

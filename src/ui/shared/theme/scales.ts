@@ -39,6 +39,9 @@ export const chartSizes = { barHeight: 124, ring: 104, ringStroke: 11 };
 
 export const opacities = { pressed: 0.65, disabled: 0.45, pitchLine: 0.12 };
 
+/** Limits of the system's font scale: compact for text on a fixed line, and max for all other text. */
+export const fontScales = { compact: 1.3, max: 2 };
+
 export const typography = {
   display: { fontSize: 32, lineHeight: 38, fontWeight: '800', letterSpacing: -0.5 },
   title: { fontSize: 24, lineHeight: 30, fontWeight: '800', letterSpacing: -0.4 },
