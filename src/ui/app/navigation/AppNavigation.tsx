@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { ConfirmProvider } from '@ui/shared/components/ConfirmProvider';
+import { SheetProvider } from '@ui/shared/components/SheetProvider';
 import { useAccount } from '@ui/shared/context/AccountContext';
 import { useTheme } from '@ui/shared/theme';
 import type { ReactNode } from 'react';
@@ -30,9 +30,9 @@ export function AppNavigation(): ReactNode {
   const theme = useNavigationTheme();
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <ConfirmProvider>{userId ? <SignedInNavigator /> : <SignedOutNavigator />}</ConfirmProvider>
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

@@ -60,6 +60,7 @@ it('lists the matches from a first day', async () => {
 it('lists one level', async () => {
   await pressButton('Level');
   fireEvent.press(await screen.findByRole('checkbox', { name: 'Advanced' }));
+  await pressButton('Done');
 
   await expectTitles(['Advanced Game']);
 });

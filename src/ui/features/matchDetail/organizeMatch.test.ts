@@ -104,8 +104,7 @@ it('offers neither a link nor a calendar file for a hidden match', async () => {
   await renderApp({ user: { id: organizerId } });
   openScreen('MatchDetail', { matchId });
 
+  expect(await screen.findByRole('button', { name: 'Invite players' })).toBeDisabled();
   await pressButton('More actions');
-
   expect(await screen.findByRole('button', { name: 'Add to calendar' })).toBeDisabled();
-  expect(screen.getByRole('button', { name: 'Invite players', hidden: true })).toBeDisabled();
 });

@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radii, spacing } from '../theme';
 import { AppText } from './AppText';
+import { useSheetRegistration } from './SheetProvider';
 
 interface SheetProps {
   isOpen: boolean;
@@ -46,6 +47,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
+  const { isCovered } = useSheetRegistration(isOpen);
 
   useEffect(() => {
     if (!isOpen) {
@@ -95,6 +97,7 @@ export function Sheet({
           testID="sheet"
           role="dialog"
           aria-modal
+          aria-hidden={isCovered}
           aria-label={title}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
           onAccessibilityEscape={onClose}
