@@ -21,6 +21,17 @@ function AccountScope({
   const [persistOptions] = useState(() => createPersistOptions(account.storage));
   const [queryClient] = useState(createQueryClient);
 
+  // The cache's garbage collection timers would keep a signed-out account's data in memory for days.
+  useEffect(
+    () => () => {
+      if (sessionStore.getSession()?.userId !== userId) {
+        // Deferred, because the screens unsubscribe after this cleanup, which restarts the timers.
+        setTimeout(() => queryClient.clear(), 0);
+      }
+    },
+    [queryClient, sessionStore, userId],
+  );
+
   return (
     <AccountContext value={account}>
       <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>

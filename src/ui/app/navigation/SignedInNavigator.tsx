@@ -1,9 +1,11 @@
 import { CityPickerScreen } from '@ui/features/cities';
 import { ProfileSetupScreen } from '@ui/features/profile';
+import { Button } from '@ui/shared/components/Button';
 import { CenteredScreen } from '@ui/shared/components/CenteredScreen';
 import { Logo } from '@ui/shared/components/Logo';
 import { QueryContent } from '@ui/shared/components/QueryContent';
 import { hasProfile, useCurrentUserQuery } from '@ui/shared/hooks/useCurrentUser';
+import { useSignOut } from '@ui/shared/hooks/useSignOut';
 import { sizes } from '@ui/shared/theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,6 +34,8 @@ function ProfileSetupNavigator(): ReactNode {
 
 export function SignedInNavigator(): ReactNode {
   useRealtimeConnection();
+  const { t } = useTranslation();
+  const signOut = useSignOut();
   const userQuery = useCurrentUserQuery();
   if (userQuery.data) {
     return hasProfile(userQuery.data) ? <MainNavigator /> : <ProfileSetupNavigator />;
@@ -41,6 +45,9 @@ export function SignedInNavigator(): ReactNode {
       <QueryContent query={userQuery} skeleton={<Logo size={sizes.logo} />}>
         {() => null}
       </QueryContent>
+      {(userQuery.isError || userQuery.isPaused) && (
+        <Button variant="text" label={t('profile.signOut')} onPress={signOut} />
+      )}
     </CenteredScreen>
   );
 }
