@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
   },
   profile: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
