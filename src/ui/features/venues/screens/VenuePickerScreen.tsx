@@ -4,6 +4,7 @@ import type { Venue } from '@sidefoot/api-contract';
 import { ActionBar } from '@ui/shared/components/ActionBar';
 import { Button } from '@ui/shared/components/Button';
 import { EmptyState } from '@ui/shared/components/EmptyState';
+import { KeyboardSpacer } from '@ui/shared/components/KeyboardSpacer';
 import { ListRow } from '@ui/shared/components/ListRow';
 import { OfflineBanner } from '@ui/shared/components/OfflineBanner';
 import { PagedRowList } from '@ui/shared/components/PagedRowList';
@@ -79,6 +80,7 @@ export function VenuePickerScreen({ navigation, route }: ScreenProps<'VenuePicke
           </Row>
         )}
       />
+      <KeyboardSpacer />
       <ActionBar>
         <Button
           variant="secondary"
