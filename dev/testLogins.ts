@@ -25,5 +25,5 @@ export const TEST_LOGINS = {
     displayName: 'Riley K.',
     description: 'Free player at the limits',
   },
-  staff: { email: 'staff@sidefoot.example', displayName: 'Casey L.', description: 'Moderator' },
+  staff: { email: 'staff@sidefoot.example', displayName: 'Morgan D.', description: 'Moderator' },
 };

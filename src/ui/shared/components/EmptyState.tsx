@@ -30,11 +30,14 @@ export function EmptyState({
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MIN_HEIGHT_FOR_FULL_PADDING;
   return (
-    <Column gap={isCompact ? 'md' : 'lg'} style={[styles.container, isCompact && styles.compact]}>
+    <Column
+      gap={isCompact ? 'md' : 'lg'}
+      style={[styles.container, isCompact && styles.compactContainer]}
+    >
       <View
         style={[
           styles.illustration,
-          isCompact && styles.compact,
+          isCompact && styles.compactIllustration,
           { backgroundColor: colors[background] },
         ]}
       >
@@ -66,5 +69,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
     borderRadius: radii.card,
   },
-  compact: { paddingVertical: spacing.sm },
+  compactContainer: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  compactIllustration: { paddingVertical: spacing.sm },
 });

@@ -40,7 +40,6 @@ export const ICON_GLYPHS = {
   'chevron-down': 983360,
   'chevron-left': 983361,
   'chevron-right': 983362,
-  'chevron-up': 983363,
   'circle-outline': 984934,
   'clipboard-check-outline': 985256,
   'clock-outline': 983376,
