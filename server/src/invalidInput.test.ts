@@ -32,7 +32,7 @@ function listAlteredCopies(original, replacements) {
   }
   return Object.keys(original).flatMap(key =>
     [...replacements, ...listAlteredCopies(original[key], replacements)].map(value =>
-      Object.assign(structuredClone(original), { [key]: value }),
+      Object.assign(Array.isArray(original) ? [] : {}, original, { [key]: value }),
     ),
   );
 }
