@@ -3,19 +3,6 @@ import { sql } from 'kysely';
 import type { DatabaseContext } from '../context';
 import { hasNoBlockBetween } from '../modules/blocks/blockRule';
 
-export async function findRosterUserIds(
-  { database }: DatabaseContext,
-  matchId: string,
-): Promise<string[]> {
-  const rows = await database
-    .selectFrom('participations')
-    .select('userId')
-    .where('matchId', '=', matchId)
-    .where('state', 'not in', ['left', 'removed'])
-    .execute();
-  return rows.map(row => row.userId);
-}
-
 export async function findOrganizerIds(
   { database }: DatabaseContext,
   matchId: string,

@@ -1,5 +1,6 @@
 import type { DomainEvent, EventOf } from '../database/events';
-import { filterUnblockedUserIds, findOrganizerIds, findRosterUserIds } from './audienceRepository';
+import { findActiveParticipations } from '../modules/matches/participationRepository';
+import { filterUnblockedUserIds, findOrganizerIds } from './audienceRepository';
 import { CLOSE_CODES } from './closeCodes';
 import {
   deliverMessageVisibility,
@@ -23,8 +24,9 @@ async function findUnblockedSubscriberIds(
 }
 
 async function findMatchAudience(context: RealtimeContext, matchId: string): Promise<string[]> {
+  const participations = await findActiveParticipations(context, matchId);
   return [
-    ...(await findRosterUserIds(context, matchId)),
+    ...participations.map(({ userId }) => userId),
     ...(await findUnblockedSubscriberIds(context, matchId)),
   ];
 }
