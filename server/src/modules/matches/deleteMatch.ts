@@ -6,7 +6,7 @@ import { deleteChatAttachments } from '../media/service';
 import { notifyUsers } from '../notifications/service';
 import { getMatchDetail } from './getMatchDetail';
 import { assertMatchUpcoming, lockOwnMatch } from './lockUpcomingMatch';
-import { createCancellationNotice } from './matchNotifications';
+import { createCancellationNotification } from './matchNotifications';
 import { findOtherPlayerIds } from './participationRepository';
 import { deleteMatchRow, updateMatch, type MatchRow } from './repository';
 
@@ -18,7 +18,7 @@ export async function cancelMatch(transaction: TransactionContext, match: MatchR
     await deleteMatchRow(transaction, match.id);
   } else {
     await updateMatch(transaction, match.id, { cancelledAt: transaction.clock.now() });
-    await notifyUsers(transaction, playerIds, createCancellationNotice(match));
+    await notifyUsers(transaction, playerIds, createCancellationNotification(match));
   }
   transaction.publishEvent({ type: 'match.status', matchId: match.id, status: 'cancelled' });
 }

@@ -6,7 +6,7 @@ import { enqueueJob, type JobPayloads } from '../../database/jobQueue';
 import { runTransaction, type TransactionContext } from '../../database/transaction';
 import { notifyUsers } from '../notifications/service';
 import { getVenue } from '../venues/service';
-import { createReminderNotice } from './matchNotifications';
+import { createReminderNotification } from './matchNotifications';
 import { getMatchEnd, getMatchStatus } from './matchStatus';
 import { findActiveParticipations } from './participationRepository';
 import { lockMatch, type MatchRow } from './repository';
@@ -51,7 +51,7 @@ export function sendMatchReminder(
     await notifyUsers(
       transaction,
       participations.filter(({ state }) => state === 'confirmed').map(({ userId }) => userId),
-      createReminderNotice({ match, venue: await getVenue(transaction, match.venueId) }),
+      createReminderNotification({ match, venue: await getVenue(transaction, match.venueId) }),
     );
   });
 }

@@ -3,7 +3,7 @@ import { runTransaction } from '../../database/transaction';
 import { ApiError } from '../../http/ApiError';
 import { notifyUsers } from '../notifications/service';
 import { lockUpcomingMatch } from './lockUpcomingMatch';
-import { createPlayerLeftNotice } from './matchNotifications';
+import { createPlayerLeftNotification } from './matchNotifications';
 import { findCurrentParticipation } from './participationRepository';
 import { endParticipation } from './roster';
 
@@ -24,7 +24,11 @@ export async function leaveMatch(
     }
     await endParticipation(transaction, match, participation, 'left');
     if (participation.state === 'confirmed') {
-      await notifyUsers(transaction, [match.organizerId], createPlayerLeftNotice(match, userId));
+      await notifyUsers(
+        transaction,
+        [match.organizerId],
+        createPlayerLeftNotification(match, userId),
+      );
     }
   });
 }

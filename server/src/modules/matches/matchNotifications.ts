@@ -1,11 +1,11 @@
-// A notice about the recipient's own participation names nobody, so that a block with the organizer
+// A notification about the recipient's own participation names nobody, so that a block with the organizer
 // cannot withhold it.
 import type { NotificationType, Venue } from '@sidefoot/api-contract';
 
 import type { BodyPart, NewNotification } from '../notifications/service';
 import type { MatchRow } from './repository';
 
-const ROSTER_NOTICES = {
+const ROSTER_NOTIFICATIONS = {
   confirmed: { type: 'player_confirmed', text: 'You’re in. The organizer confirmed your spot.' },
   waitlisted: {
     type: 'player_waitlisted',
@@ -25,7 +25,11 @@ interface MatchAtVenue {
   venue: Venue;
 }
 
-function createNotice(match: MatchRow, type: NotificationType, body: BodyPart[]): NewNotification {
+function createMatchNotification(
+  match: MatchRow,
+  type: NotificationType,
+  body: BodyPart[],
+): NewNotification {
   return { type, title: match.title, body, path: `/matches/${match.id}` };
 }
 
@@ -33,31 +37,33 @@ function getStartPart(match: MatchRow): BodyPart {
   return { type: 'localTime', value: match.startLocal };
 }
 
-export function createRosterNotice(
+export function createRosterNotification(
   match: MatchRow,
-  name: keyof typeof ROSTER_NOTICES,
+  name: keyof typeof ROSTER_NOTIFICATIONS,
 ): NewNotification {
-  return createNotice(match, ROSTER_NOTICES[name].type, [ROSTER_NOTICES[name].text]);
+  return createMatchNotification(match, ROSTER_NOTIFICATIONS[name].type, [
+    ROSTER_NOTIFICATIONS[name].text,
+  ]);
 }
 
-export function createJoinRequestNotice(match: MatchRow, actorId: string): NewNotification {
+export function createJoinRequestNotification(match: MatchRow, actorId: string): NewNotification {
   const body: BodyPart[] = [{ type: 'actorName' }, ' asked to join.'];
-  return { ...createNotice(match, 'join_requested', body), actorId };
+  return { ...createMatchNotification(match, 'join_requested', body), actorId };
 }
 
-export function createPlayerLeftNotice(match: MatchRow, actorId: string): NewNotification {
+export function createPlayerLeftNotification(match: MatchRow, actorId: string): NewNotification {
   const body: BodyPart[] = [{ type: 'actorName' }, ' gave up their spot.'];
-  return { ...createNotice(match, 'player_left', body), actorId };
+  return { ...createMatchNotification(match, 'player_left', body), actorId };
 }
 
-export function createCancellationNotice(match: MatchRow): NewNotification {
+export function createCancellationNotification(match: MatchRow): NewNotification {
   const body = ['The match on ', getStartPart(match), ' is cancelled.'];
-  return createNotice(match, 'match_cancelled', body);
+  return createMatchNotification(match, 'match_cancelled', body);
 }
 
-export function createReminderNotice({ match, venue }: MatchAtVenue): NewNotification {
+export function createReminderNotification({ match, venue }: MatchAtVenue): NewNotification {
   return {
-    ...createNotice(match, 'match_reminder', [
+    ...createMatchNotification(match, 'match_reminder', [
       'Starting soon: ',
       getStartPart(match),
       `, ${venue.name}.`,
@@ -67,7 +73,7 @@ export function createReminderNotice({ match, venue }: MatchAtVenue): NewNotific
 }
 
 /** Names the old and the new value. Returns null when neither the time nor the venue changed. */
-export function createChangeNotice(
+export function createChangeNotification(
   previous: MatchAtVenue,
   current: MatchAtVenue,
 ): NewNotification | null {
@@ -85,5 +91,5 @@ export function createChangeNotice(
       `${separator}New venue: ${describeVenue(current.venue)} (was ${describeVenue(previous.venue)}).`,
     );
   }
-  return body.length > 0 ? createNotice(current.match, 'match_changed', body) : null;
+  return body.length > 0 ? createMatchNotification(current.match, 'match_changed', body) : null;
 }

@@ -5,7 +5,7 @@ import type { TransactionContext } from '../../database/transaction';
 import { addMatchChatMember, removeChatMember } from '../conversations/members';
 import { notifyUsers } from '../notifications/service';
 import type { UserRow } from '../users/service';
-import { createJoinRequestNotice, createRosterNotice } from './matchNotifications';
+import { createJoinRequestNotification, createRosterNotification } from './matchNotifications';
 import { getMatchStatus } from './matchStatus';
 import {
   findPromotableParticipations,
@@ -73,7 +73,11 @@ export async function addParticipation(
   await applyStateChange(transaction, participation, null);
   // Other joins notify nobody: enqueueing a job issues a NOTIFY, which serializes commits.
   if (state === 'requested') {
-    await notifyUsers(transaction, [match.organizerId], createJoinRequestNotice(match, user.id));
+    await notifyUsers(
+      transaction,
+      [match.organizerId],
+      createJoinRequestNotification(match, user.id),
+    );
   }
   return participation;
 }
@@ -85,7 +89,11 @@ export async function promoteWaitlistedPlayers(
 ): Promise<void> {
   for (const participation of await findPromotableParticipations(transaction, match.id)) {
     await changeParticipationState(transaction, participation, 'confirmed');
-    await notifyUsers(transaction, [participation.userId], createRosterNotice(match, 'promoted'));
+    await notifyUsers(
+      transaction,
+      [participation.userId],
+      createRosterNotification(match, 'promoted'),
+    );
   }
 }
 
@@ -97,7 +105,7 @@ export async function admitParticipation(
 ): Promise<void> {
   const state = match.confirmedCount < match.capacity ? 'confirmed' : 'waitlisted';
   await changeParticipationState(transaction, participation, state);
-  await notifyUsers(transaction, [participation.userId], createRosterNotice(match, state));
+  await notifyUsers(transaction, [participation.userId], createRosterNotification(match, state));
 }
 
 export async function endParticipation(

@@ -9,7 +9,7 @@ import { notifyUsers } from '../notifications/service';
 import { lockUser, type UserRow } from '../users/service';
 import { getMatchDetail } from './getMatchDetail';
 import { lockOwnUpcomingMatch } from './lockUpcomingMatch';
-import { createRosterNotice } from './matchNotifications';
+import { createRosterNotification } from './matchNotifications';
 import { getMatchStatus } from './matchStatus';
 import {
   findCurrentParticipation,
@@ -96,8 +96,11 @@ export function removePlayer(
     }
     if (state !== 'removed') {
       await endParticipation(transaction, match, participation, 'removed');
-      const notice = createRosterNotice(match, state === 'requested' ? 'declined' : 'removed');
-      await notifyUsers(transaction, [userId], notice);
+      const notification = createRosterNotification(
+        match,
+        state === 'requested' ? 'declined' : 'removed',
+      );
+      await notifyUsers(transaction, [userId], notification);
     }
   });
 }
@@ -131,7 +134,7 @@ export function handOverMatch(
     if (userId !== target.match.organizerId) {
       await assertPlayerAvailable(transaction, target);
       const match = await updateMatch(transaction, matchId, { organizerId: userId });
-      await notifyUsers(transaction, [userId], createRosterNotice(match, 'handedOver'));
+      await notifyUsers(transaction, [userId], createRosterNotification(match, 'handedOver'));
       const status = getMatchStatus(match, transaction.clock.now());
       transaction.publishEvent({ type: 'match.status', matchId, status });
     }
