@@ -38,7 +38,6 @@ export function SuspendedPlayerList(): ReactNode {
           label={t('reports.lift')}
           accessibilityLabel={t('reports.liftLabel', { name: player.displayName })}
           isLoading={liftMutation.isPending && liftMutation.variables === player.userId}
-
           onPress={() => confirmDecision('lift', player, () => liftMutation.mutate(player.userId))}
         />
       )}

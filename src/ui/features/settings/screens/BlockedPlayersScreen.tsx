@@ -38,7 +38,6 @@ export function BlockedPlayersScreen(): ReactNode {
             label={t('safety.unblock.confirm')}
             accessibilityLabel={t('safety.unblock.action', { name: player.displayName })}
             isLoading={pendingUserId === player.userId}
-
             onPress={() => confirmBlockChange({ action: 'unblock', player })}
           />
         )}
