@@ -1,22 +1,23 @@
 import type { EventOf } from '../database/events';
 import { toMessage } from '../modules/conversations/messages';
-import { findMessageView } from '../modules/conversations/messageViewRepository';
-import { filterUnblockedUserIds, findConversationAudience } from './audienceRepository';
+import {
+  filterUnblockedUserIds,
+  findConversationAudience,
+  queryMessageWithAudience,
+} from './audienceRepository';
 import type { RealtimeContext } from './handleFrame';
 
 export async function deliverNewMessage(
   context: RealtimeContext,
-  { type, conversationId, messageId, authorId }: EventOf<'message.new'>,
+  { type, messageId, authorId }: EventOf<'message.new'>,
 ): Promise<void> {
-  const [row, audienceIds] = await Promise.all([
-    findMessageView(context, authorId, messageId),
-    findConversationAudience(context, conversationId, authorId),
-  ]);
+  const [row] = await queryMessageWithAudience(context, { messageId, authorId });
   if (!row || row.hidden) {
     return;
   }
-  // The row is the author's view. An early reaction follows in its own event, which checks blocks.
-  const message = { ...toMessage(row), ballReactions: [] };
+  const { audienceIds, ...view } = row;
+  // The view is the author's. An early reaction follows in its own event, which checks blocks.
+  const message = { ...toMessage(view), ballReactions: [] };
   const quoteViewerIds = new Set(
     message.replyTo
       ? await filterUnblockedUserIds(context, message.replyTo.author.userId, audienceIds)

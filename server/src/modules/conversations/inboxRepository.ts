@@ -1,7 +1,8 @@
 import { MAX_UNREAD_COUNT, type Conversation, type ConversationType } from '@sidefoot/api-contract';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 
 import type { DatabaseContext } from '../../context';
+import { createCompiledQuery } from '../../database/compiledQuery';
 import type { PageRequest, TimeCursor } from '../../http/paging';
 import { hasNoBlockBetween } from '../blocks/blockRule';
 import { selectAuthor } from '../users/author';
@@ -40,7 +41,7 @@ const MEMBERSHIPS = sql`
 
 const IS_READ_ONLY = sql`(matches.cancelled_at is not null or peer.status is not distinct from 'deleted')`;
 
-function hasNoBlockWithPeer(viewerId: string): RawBuilder<boolean> {
+function hasNoBlockWithPeer(viewerId: string | Expression<string>): RawBuilder<boolean> {
   return sql`(peer.id is null or ${hasNoBlockBetween(viewerId, sql.ref('peer.id'))})`;
 }
 
@@ -84,18 +85,21 @@ function selectConversationColumns(viewerId: string, now: Date): RawBuilder<unkn
       ${selectUnreadCount(viewerId)} as unread_count`;
 }
 
-export async function findMemberAccess(
-  { database }: DatabaseContext,
-  { conversationId, userId }: MemberKey,
-): Promise<MemberAccess | undefined> {
-  const { rows } = await sql<MemberAccess>`
-    select conversations.type, conversations.last_sequence_number,
-      ${IS_READ_ONLY} as is_read_only, ${hasNoBlockWithPeer(userId)} as has_no_block
+const queryMemberAccess = createCompiledQuery<MemberKey, MemberAccess>(
+  (_context, createPlaceholder) => sql`
+    select conversations.type, conversations.last_sequence_number, ${IS_READ_ONLY} as is_read_only,
+      ${hasNoBlockWithPeer(createPlaceholder('userId'))} as has_no_block
     from ${MEMBERSHIPS}
-    where member.conversation_id = ${conversationId} and member.user_id = ${userId}`.execute(
-    database,
-  );
-  return rows[0];
+    where member.conversation_id = ${createPlaceholder('conversationId')}
+      and member.user_id = ${createPlaceholder('userId')}`,
+);
+
+export async function findMemberAccess(
+  context: DatabaseContext,
+  member: MemberKey,
+): Promise<MemberAccess | undefined> {
+  const [access] = await queryMemberAccess(context, member);
+  return access;
 }
 
 export async function findConversation(

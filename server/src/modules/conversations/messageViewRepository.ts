@@ -2,6 +2,7 @@ import type { Message, MessagePreview } from '@sidefoot/api-contract';
 import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 
 import type { DatabaseContext } from '../../context';
+import { createCompiledQuery } from '../../database/compiledQuery';
 import type { DB } from '../../database/schema';
 import { hasNoBlockBetween } from '../blocks/blockRule';
 import { selectAttachmentsOf, type AttachmentSummaryRow } from '../media/service';
@@ -42,9 +43,9 @@ export function selectMessagePreview(
   )`;
 }
 
-function selectMessageViews(
+export function selectMessageViews(
   { database }: DatabaseContext,
-  viewerId: string,
+  viewerId: string | Expression<string>,
 ): SelectQueryBuilder<DB, 'messages', MessageViewRow> {
   return database.selectFrom('messages').select(eb => [
     'id',
@@ -66,13 +67,25 @@ function selectMessageViews(
   ]);
 }
 
+const queryMessageView = createCompiledQuery<
+  { viewerId: string; messageId: string },
+  MessageViewRow
+>((context, createPlaceholder) =>
+  selectMessageViews(context, createPlaceholder('viewerId')).where(
+    'id',
+    '=',
+    createPlaceholder('messageId'),
+  ),
+);
+
 /** Does not check that the viewer may see the message itself. */
-export function findMessageView(
+export async function findMessageView(
   context: DatabaseContext,
   viewerId: string,
   messageId: string,
 ): Promise<MessageViewRow | undefined> {
-  return selectMessageViews(context, viewerId).where('id', '=', messageId).executeTakeFirst();
+  const [row] = await queryMessageView(context, { viewerId, messageId });
+  return row;
 }
 
 interface HistoryRange {
