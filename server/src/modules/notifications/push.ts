@@ -55,20 +55,35 @@ async function scheduleRetry(
   );
 }
 
+/** Queues one at a time, so that a large group does not occupy the whole connection pool. */
+async function queueAndroidPushes(
+  context: ServiceContext,
+  pushes: { device: DeviceRow; message: PushMessage }[],
+  actorId: string | null,
+): Promise<void> {
+  const createdAt = context.clock.now();
+  for (const { device, message } of pushes) {
+    await upsertQueuedPush(context, {
+      ...message,
+      sessionId: device.sessionId,
+      actorId,
+      createdAt,
+    });
+  }
+  await publishEvents(
+    context,
+    pushes.map(({ device: { userId, sessionId } }) => ({ type: 'push.queued', userId, sessionId })),
+  );
+}
+
 /** Returns true when APNs accepted the message. */
-async function pushToDevice(
+async function sendApnsPush(
   context: ServiceContext,
   device: DeviceRow,
   attempt: PushAttempt,
 ): Promise<boolean> {
-  const { userId, sessionId, token, environment } = device;
-  const { message, actorId, attemptNumber } = attempt;
-  if (device.platform === 'android') {
-    const createdAt = context.clock.now();
-    await upsertQueuedPush(context, { ...message, sessionId, actorId, createdAt });
-    await publishEvents(context, [{ type: 'push.queued', userId, sessionId }]);
-    return false;
-  }
+  const { token, environment } = device;
+  const { message, attemptNumber } = attempt;
   if (!context.pushSender || !environment) {
     return false;
   }
@@ -123,11 +138,15 @@ export async function pushToUsers(
     };
   }
 
+  const pushes = devices.map(device => ({ device, message: createMessage(device) }));
+  const androidPushes = pushes.filter(({ device }) => device.platform === 'android');
+  const iosPushes = pushes.filter(({ device }) => device.platform === 'ios');
+
+  await queueAndroidPushes(context, androidPushes, actorId);
   const results = await Promise.all(
-    devices.map(device => {
-      const attempt = { message: createMessage(device), category, actorId, attemptNumber: 1 };
-      return pushToDevice(context, device, attempt);
-    }),
+    iosPushes.map(({ device, message }) =>
+      sendApnsPush(context, device, { message, category, actorId, attemptNumber: 1 }),
+    ),
   );
   return results.filter(isAccepted => isAccepted).length;
 }
@@ -140,7 +159,7 @@ export async function retryPush(
   const devices = await findRecipientDevices(context, [userId], attempt, context.clock.now());
   const device = devices.find(candidate => candidate.sessionId === sessionId);
   if (device) {
-    await pushToDevice(context, device, attempt);
+    await sendApnsPush(context, device, attempt);
   }
 }
 
