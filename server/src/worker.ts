@@ -8,7 +8,7 @@ import { unlockAbandonedJobs, type JobHandlers, type JobName } from './database/
 import { deleteExpiredIdempotencyKeys } from './http/idempotency';
 import { revokeAppleToken } from './modules/auth/appleAuthorization';
 import { deleteExpiredCredentials } from './modules/auth/jobs';
-import { pushUnreadMessages } from './modules/conversations/jobs';
+import { pushDueMessages } from './modules/conversations/pushMessages';
 import { publishMatchCompletion, sendMatchReminder } from './modules/matches/jobs';
 import { deleteUnattachedUploads, removeAttachmentFiles } from './modules/media/jobs';
 import {
@@ -23,6 +23,7 @@ import { sendMatchAlerts } from './modules/savedSearches/jobs';
 
 const WORKER_CONCURRENCY = 4;
 const RESTART_DELAY_MS = 1000;
+const PUSH_POLL_INTERVAL_MS = 500;
 
 export const JOB_HANDLERS: JobHandlers = {
   deleteExpiredCredentials,
@@ -34,7 +35,6 @@ export const JOB_HANDLERS: JobHandlers = {
   emailNotification,
   emailOpenItemCount,
   publishMatchCompletion,
-  pushUnreadMessages,
   removeAttachmentFiles,
   retryPush,
   sendMatchAlerts,
@@ -78,30 +78,50 @@ function startRunner(context: ServiceContext): Promise<Runner> {
   });
 }
 
-/** Runs jobs until `stop` is called. A runner stops itself after some database failures, and is then replaced. */
-export function startWorker(context: ServiceContext): { stop: () => Promise<void> } {
-  const controller = new AbortController();
-  const stopRequest = once(controller.signal, 'abort');
-
-  async function runUntilStopped(): Promise<void> {
-    while (!controller.signal.aborted) {
-      try {
-        const runner = await startRunner(context);
-        await Promise.race([runner.promise, stopRequest]);
-        // This rejects when the runner has stopped by itself.
-        await runner.stop();
-      } catch (err) {
-        context.logger.error({ err }, 'The job runner stopped');
-        await sleep(RESTART_DELAY_MS);
-      }
+/** A runner stops itself after some database failures, and is then replaced. */
+async function runJobsUntilAborted(context: ServiceContext, signal: AbortSignal): Promise<void> {
+  const stopRequest = once(signal, 'abort');
+  while (!signal.aborted) {
+    try {
+      const runner = await startRunner(context);
+      await Promise.race([runner.promise, stopRequest]);
+      // This rejects when the runner has stopped by itself.
+      await runner.stop();
+    } catch (err) {
+      context.logger.error({ err }, 'The job runner stopped');
+      await sleep(RESTART_DELAY_MS);
     }
   }
+}
 
-  const completion = runUntilStopped();
+async function pushMessagesUntilAborted(
+  context: ServiceContext,
+  signal: AbortSignal,
+): Promise<void> {
+  while (!signal.aborted) {
+    try {
+      const hasMoreMessages = await pushDueMessages(context);
+      if (!hasMoreMessages) {
+        await sleep(PUSH_POLL_INTERVAL_MS);
+      }
+    } catch (err) {
+      context.logger.error({ err }, 'Pushing messages failed');
+      await sleep(RESTART_DELAY_MS);
+    }
+  }
+}
+
+/** Runs jobs and pushes messages until `stop` is called. */
+export function startWorker(context: ServiceContext): { stop: () => Promise<void> } {
+  const controller = new AbortController();
+  const completion = Promise.all([
+    runJobsUntilAborted(context, controller.signal),
+    pushMessagesUntilAborted(context, controller.signal),
+  ]);
   return {
-    stop() {
+    async stop() {
       controller.abort();
-      return completion;
+      await completion;
     },
   };
 }

@@ -18,7 +18,6 @@ export interface JobPayloads {
   emailNotification: { notificationId: string };
   emailOpenItemCount: object;
   publishMatchCompletion: { matchId: string };
-  pushUnreadMessages: { conversationId: string };
   removeAttachmentFiles: { attachmentIds: string[] };
   retryPush: {
     userId: string;

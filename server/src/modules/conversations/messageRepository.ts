@@ -1,10 +1,15 @@
-import type { Insertable, Selectable, Updateable } from 'kysely';
+import { sql, type Selectable, type Updateable } from 'kysely';
 
 import type { DatabaseContext } from '../../context';
 import type { MessageReactions, Messages } from '../../database/schema';
 import { isVisibleMessage } from './messageViewRepository';
 
 export type MessageRow = Selectable<Messages>;
+
+type NewMessage = Pick<
+  MessageRow,
+  'conversationId' | 'authorId' | 'clientMessageId' | 'body' | 'replyToId' | 'createdAt'
+>;
 
 /** Finds a message that is visible to the viewer, in a conversation of which they are a member. */
 export function findVisibleMessage(
@@ -35,11 +40,35 @@ export function findMessageByClientId(
     .executeTakeFirst();
 }
 
-export function insertMessage(
+/**
+ * Stores the message under the next sequence number, as read by its author and due for a push at
+ * pushAt. The conversation's row lock makes its messages commit in the order of their numbers.
+ * Returns the message's id, or undefined when the conversation does not exist.
+ */
+export async function insertMessage(
   { database }: DatabaseContext,
-  message: Insertable<Messages>,
-): Promise<{ id: string }> {
-  return database.insertInto('messages').values(message).returning('id').executeTakeFirstOrThrow();
+  { conversationId, authorId, clientMessageId, body, replyToId, createdAt }: NewMessage,
+  pushAt: Date,
+): Promise<string | undefined> {
+  const { rows } = await sql<{ messageId: string }>`
+    with conversation as (
+      update conversations set last_sequence_number = last_sequence_number + 1
+      where id = ${conversationId}
+      returning id, last_sequence_number
+    ), message as (
+      insert into messages
+        (conversation_id, sequence_number, author_id, client_message_id, body, reply_to_id, created_at)
+      select id, last_sequence_number, ${authorId}, ${clientMessageId}, ${body}, ${replyToId}, ${createdAt}
+      from conversation
+      returning id, sequence_number
+    ), author as (
+      update conversation_members set last_read_sequence_number = message.sequence_number
+      from message where conversation_id = ${conversationId} and user_id = ${authorId}
+    )
+    insert into unpushed_messages (message_id, push_at)
+    select id, ${pushAt} from message
+    returning message_id`.execute(database);
+  return rows[0]?.messageId;
 }
 
 export function updateMessage(

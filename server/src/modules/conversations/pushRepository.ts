@@ -3,65 +3,71 @@ import { sql } from 'kysely';
 import type { DatabaseContext } from '../../context';
 import { isVisibleMessage } from './messageViewRepository';
 
-interface PushRange {
+export interface MessagePush {
+  messageId: string;
+  authorId: string;
   /** Null for a direct conversation. */
-  title: string | null;
-  lastPushedSequenceNumber: number;
-  lastSequenceNumber: number;
+  conversationTitle: string | null;
+  recipientIds: string[];
 }
 
-export function findPushRange(
+/** Returns the ids of messages that are due, and postpones them to retryAt so that no other process takes them. */
+export async function claimDueMessages(
   { database }: DatabaseContext,
-  conversationId: string,
-): Promise<PushRange | undefined> {
-  return database
-    .selectFrom('conversations')
-    .leftJoin('matches', 'matches.id', 'conversations.matchId')
-    .select(eb => [
-      eb.fn.coalesce('matches.title', 'conversations.title').as('title'),
-      'lastPushedSequenceNumber',
-      'lastSequenceNumber',
-    ])
-    .where('conversations.id', '=', conversationId)
-    .executeTakeFirst();
+  { now, retryAt, maxCount }: { now: Date; retryAt: Date; maxCount: number },
+): Promise<string[]> {
+  const { rows } = await sql<{ messageId: string }>`
+    update unpushed_messages set push_at = ${retryAt}
+    where message_id = any(array(
+      select message_id from unpushed_messages where push_at <= ${now}
+      order by push_at limit ${maxCount} for update skip locked
+    ))
+    returning message_id`.execute(database);
+  return rows.map(row => row.messageId);
 }
 
-/** Groups the unmuted members who have a device by the newest message in the range that they may see and have not read. */
-export async function findPushRecipients(
+/**
+ * Each unmuted member who has a device receives one of a conversation's due messages: the newest
+ * that they may see and have not read.
+ */
+export async function findMessagePushes(
   { database }: DatabaseContext,
-  conversationId: string,
-  range: PushRange,
-): Promise<{ messageId: string; authorId: string; userIds: string[] }[]> {
-  const { rows } = await sql<{ messageId: string; authorId: string; userIds: string[] }>`
-    select unread.id as message_id, unread.author_id, array_agg(member.user_id) as user_ids
-    from conversation_members as member
+  dueMessageIds: string[],
+): Promise<MessagePush[]> {
+  const { rows } = await sql<MessagePush>`
+    select unread.id as message_id, unread.author_id, array_agg(member.user_id) as recipient_ids,
+      (
+        select coalesce(matches.title, conversations.title)
+        from conversations left join matches on matches.id = conversations.match_id
+        where conversations.id = due.conversation_id
+      ) as conversation_title
+    from (
+      select conversation_id, min(sequence_number) as first_number, max(sequence_number) as last_number
+      from messages where id = any(${dueMessageIds}) group by conversation_id
+    ) as due
+    join conversation_members as member on member.conversation_id = due.conversation_id
     cross join lateral (
       select id, author_id from messages
-      where conversation_id = member.conversation_id
-        and sequence_number > greatest(member.last_read_sequence_number, ${range.lastPushedSequenceNumber})
-        and sequence_number <= ${range.lastSequenceNumber}
+      where conversation_id = due.conversation_id
+        and sequence_number between due.first_number and due.last_number
+        and sequence_number > member.last_read_sequence_number
         and ${isVisibleMessage('messages', sql.ref('member.userId'))}
       order by sequence_number desc limit 1
     ) as unread
-    where member.conversation_id = ${conversationId} and not member.is_muted
+    where not member.is_muted
       and exists (
         select from sessions join device_tokens on session_id = sessions.id where user_id = member.user_id
       )
-    group by unread.id, unread.author_id`.execute(database);
+    group by due.conversation_id, unread.id, unread.author_id`.execute(database);
   return rows;
 }
 
-/** Returns true when newer messages have arrived in the meantime. */
 export async function markMessagesPushed(
   { database }: DatabaseContext,
-  conversationId: string,
-  sequenceNumber: number,
-): Promise<boolean> {
-  const row = await database
-    .updateTable('conversations')
-    .set({ lastPushedSequenceNumber: sequenceNumber })
-    .where('id', '=', conversationId)
-    .returning('lastSequenceNumber')
-    .executeTakeFirst();
-  return row !== undefined && row.lastSequenceNumber > sequenceNumber;
+  messageIds: string[],
+): Promise<void> {
+  await database
+    .deleteFrom('unpushedMessages')
+    .where(sql<boolean>`message_id = any(${messageIds})`)
+    .execute();
 }

@@ -1,14 +1,9 @@
 import { MAX_MEMBER_IDS } from '@sidefoot/api-contract';
-import { sql, type Insertable, type Selectable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 
 import type { DatabaseContext } from '../../context';
 import type { Conversations } from '../../database/schema';
 import { getPlayerVisibility } from '../blocks/playerVisibility';
-
-type SequenceNumbers = Pick<
-  Selectable<Conversations>,
-  'lastSequenceNumber' | 'lastPushedSequenceNumber'
->;
 
 export interface MemberKey {
   conversationId: string;
@@ -119,19 +114,6 @@ export async function advanceReadPosition(
     .where('lastReadSequenceNumber', '<', position)
     .executeTakeFirst();
   return numUpdatedRows > 0;
-}
-
-/** The row lock makes a conversation's messages commit in the order of their numbers. */
-export function incrementSequenceNumber(
-  { database }: DatabaseContext,
-  conversationId: string,
-): Promise<SequenceNumbers | undefined> {
-  return database
-    .updateTable('conversations')
-    .set(eb => ({ lastSequenceNumber: eb('lastSequenceNumber', '+', 1) }))
-    .where('id', '=', conversationId)
-    .returning(['lastSequenceNumber', 'lastPushedSequenceNumber'])
-    .executeTakeFirst();
 }
 
 export async function updateChatTitle(

@@ -1,16 +1,18 @@
 import type { Message, SendMessagePayload } from '@sidefoot/api-contract';
+import { addSeconds } from 'date-fns/addSeconds';
 
 import type { ServiceContext } from '../../context';
 import { runTransaction, type TransactionContext } from '../../database/transaction';
 import { ApiError, createFieldError } from '../../http/ApiError';
 import { attachUploads } from '../media/service';
 import { lockActiveUser } from '../users/service';
-import { schedulePush } from './jobs';
 import { assertCanWrite } from './members';
 import { findMessageByClientId, insertMessage, isMessageInConversation } from './messageRepository';
 import { toMessage } from './messages';
 import { findMessageView } from './messageViewRepository';
-import { advanceReadPosition, incrementSequenceNumber } from './repository';
+
+/** A member who is looking at the conversation reads a message within this delay, and gets no push. */
+const PUSH_DELAY_SECONDS = 3;
 
 async function appendMessage(
   transaction: TransactionContext,
@@ -19,9 +21,8 @@ async function appendMessage(
 ): Promise<string> {
   const { conversationId, clientMessageId, body, replyToId = null, attachmentIds = [] } = payload;
   const now = transaction.clock.now();
-  const member = { conversationId, userId: authorId };
 
-  await assertCanWrite(transaction, member);
+  await assertCanWrite(transaction, { conversationId, userId: authorId });
   if (replyToId && !(await isMessageInConversation(transaction, replyToId, conversationId))) {
     throw createFieldError(
       'replyToId',
@@ -29,31 +30,18 @@ async function appendMessage(
       'The message you replied to is no longer available.',
     );
   }
-  const numbers = await incrementSequenceNumber(transaction, conversationId);
-  if (!numbers) {
+  const messageId = await insertMessage(
+    transaction,
+    { conversationId, authorId, clientMessageId, body, replyToId, createdAt: now },
+    addSeconds(now, PUSH_DELAY_SECONDS),
+  );
+  if (!messageId) {
     throw new ApiError('not_found', { conversationId });
   }
-
-  const sequenceNumber = numbers.lastSequenceNumber;
-  const { id: messageId } = await insertMessage(transaction, {
-    conversationId,
-    sequenceNumber,
-    authorId,
-    clientMessageId,
-    body,
-    replyToId,
-    createdAt: now,
-  });
   await attachUploads(transaction, authorId, attachmentIds, {
     parentType: 'message',
     parentId: messageId,
   });
-  await advanceReadPosition(transaction, member, sequenceNumber);
-
-  // The job of the first unpushed message covers the later ones too.
-  if (sequenceNumber === numbers.lastPushedSequenceNumber + 1) {
-    await schedulePush(transaction, conversationId);
-  }
   transaction.publishEvent({ type: 'message.new', conversationId, messageId, authorId });
   return messageId;
 }
