@@ -114,7 +114,7 @@ async function sendApnsPush(
 
 /**
  * Pushes without storing a notification, and honors preferences and blocks. It waits for APNs, so
- * call it from a job and outside a transaction. Returns the count of devices that APNs accepted.
+ * call it from the worker and outside a transaction. Returns the count of devices that APNs accepted.
  */
 export async function pushToUsers(
   context: ServiceContext,
