@@ -41,7 +41,7 @@ export const TEST_CITIES: CityRecord[] = [
   { id: CITY_IDS.salem, name: 'Salem', lat: 44.943, lon: -123.035, population: 175_000, ...OREGON },
   { id: CITY_IDS.portlandMaine, name: 'Portland', lat: 43.657, lon: -70.259, population: 67_000, ...MAINE },
   { id: CITY_IDS.newYork, name: 'New York City', lat: 40.714, lon: -74.006, population: 8_800_000, ...NEW_YORK },
-  { id: CITY_IDS.london, name: 'London', lat: 51.509, lon: -0.126, population: 8_900_000, ...ENGLAND },
+  { id: CITY_IDS.london, name: 'London', lat: 51.509, lon: -0.126, population: 8_900_000, ...ENGLAND, county: 'Greater London' },
   { id: CITY_IDS.munich, name: 'Munich', lat: 48.137, lon: 11.575, population: 1_260_000, ...BAVARIA, alternateNames: ['München'] },
   { id: CITY_IDS.sydney, name: 'Sydney', lat: -33.868, lon: 151.207, population: 4_600_000, ...NEW_SOUTH_WALES },
-].map(city => ({ alternateNames: [], featureCode: 'PPL', ...city }));
+].map(city => ({ alternateNames: [], county: '', featureCode: 'PPL', ...city }));

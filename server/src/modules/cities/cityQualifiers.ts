@@ -8,7 +8,7 @@ import {
   removeSpaces,
 } from './normalizeSearchText';
 
-interface CityArea {
+export interface CityArea {
   region: string;
   regionCode: string;
   countryCode: string;
@@ -21,14 +21,20 @@ export function getCountryName(countryCode: string): string {
   return countryNames.of(countryCode) ?? countryCode;
 }
 
-function listCountryLabels(countryCode: string): string[] {
+export function listCountryNames(countryCode: string): string[] {
   const { language } = new Intl.Locale(`und-${countryCode}`).maximize();
   return [
-    countryCode,
-    isoCountries.alpha2ToAlpha3(countryCode) ?? '',
     getCountryName(countryCode),
     ...(isoCountries.getName(countryCode, 'en', { select: 'all' }) ?? []),
     new Intl.DisplayNames([language, 'en'], { type: 'region' }).of(countryCode) ?? '',
+  ];
+}
+
+function listCountryLabels(countryCode: string): string[] {
+  return [
+    countryCode,
+    isoCountries.alpha2ToAlpha3(countryCode) ?? '',
+    ...listCountryNames(countryCode),
   ];
 }
 

@@ -37,10 +37,12 @@ interface CityNames {
 /** Returns the ways to type a name that count as the name itself. */
 function listSpellings(name: string): string[] {
   const words = normalizeSearchText(name).split(' ');
+  const abbreviatedWords = words.map(word => ABBREVIATIONS_BY_WORD.get(word) ?? word);
   return [
     name,
     removeSpaces(words.join(' ')),
-    words.map(word => ABBREVIATIONS_BY_WORD.get(word) ?? word).join(' '),
+    abbreviatedWords.join(' '),
+    abbreviatedWords.join(''),
     words.map(word => WORDS_BY_ABBREVIATION.get(word)?.[0] ?? word).join(' '),
     // "Muenster" for "Münster", and "Halle" for "Halle (Saale)".
     name.replace(/[äöü]/gi, '$&e'),

@@ -1,21 +1,27 @@
 import { DEFAULT_RADIUS_KM } from '@sidefoot/api-contract';
 
 import type { DatabaseContext } from '../../context';
+import { listAreaTerms } from './areaTerms';
 import { getCountryName, listQualifiers } from './cityQualifiers';
 import { listCityTerms } from './cityTerms';
 import { getDegreeSpans, getGridCell, listGridCells } from './geography';
 import {
   analyzeCityTables,
-  hasCities,
-  insertCities,
+  deleteCitySearchTerms,
+  hasCityImport,
+  insertCityAreaTerms,
+  insertCityImport,
   insertCityPrefixes,
   insertCityTerms,
   lockCityImport,
+  upsertCities,
   type CityRow,
   type CityTermRow,
 } from './importRepository';
-import { normalizeSearchText } from './normalizeSearchText';
+import { normalizeCountyName, normalizeSearchText } from './normalizeSearchText';
 
+/** Increment when the stored terms, counties or qualifiers change, so that db:migrate replaces them. */
+const CITY_IMPORT_VERSION = 1;
 const BATCH_SIZE = 20_000;
 
 export interface CityRecord {
@@ -24,6 +30,8 @@ export interface CityRecord {
   alternateNames: string[];
   region: string;
   regionCode: string;
+  /** The second administrative level, such as a county or a province ('' for none). */
+  county: string;
   countryCode: string;
   lat: number;
   lon: number;
@@ -47,6 +55,7 @@ function toCityRow(city: CityRecord): CityRow {
     population: city.population,
     featureCode: city.featureCode,
     searchName: normalizeSearchText(city.name),
+    searchCounty: normalizeCountyName(city.county),
     qualifiers: listQualifiers(city),
   };
 }
@@ -59,7 +68,7 @@ function toTermRows(city: CityRecord): CityTermRow[] {
   }));
 }
 
-/** Imports the cities in one transaction. Does nothing when the database already has cities. */
+/** Imports the cities in one transaction. Does nothing when the database has CITY_IMPORT_VERSION. */
 export async function importCities(
   context: DatabaseContext,
   readCities: () => Promise<CityRecord[]>,
@@ -68,19 +77,22 @@ export async function importCities(
   const didImport = await context.database.transaction().execute(async database => {
     const transaction = { database };
     await lockCityImport(transaction);
-    if (await hasCities(transaction)) {
+    if (await hasCityImport(transaction, CITY_IMPORT_VERSION)) {
       return false;
     }
     reportProgress('Reading the city data');
     const cities = await readCities();
+    await deleteCitySearchTerms(transaction);
     for (let offset = 0; offset < cities.length; offset += BATCH_SIZE) {
       const batch = cities.slice(offset, offset + BATCH_SIZE);
-      await insertCities(transaction, batch.map(toCityRow));
+      await upsertCities(transaction, batch.map(toCityRow));
       await insertCityTerms(transaction, batch.flatMap(toTermRows));
       reportProgress(`Imported ${offset + batch.length} of ${cities.length} cities`);
     }
     reportProgress('Building the city search index');
     await insertCityPrefixes(transaction);
+    await insertCityAreaTerms(transaction, listAreaTerms(cities));
+    await insertCityImport(transaction, CITY_IMPORT_VERSION);
     return true;
   });
   if (didImport) {

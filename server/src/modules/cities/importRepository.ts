@@ -2,32 +2,59 @@ import { MAX_CITY_RESULTS } from '@sidefoot/api-contract';
 import { sql, type Selectable } from 'kysely';
 
 import type { DatabaseContext } from '../../context';
-import type { Cities, CityTerms } from '../../database/schema';
+import type { Cities, CityAreaTerms, CityTerms } from '../../database/schema';
 import { MAX_PRECOMPUTED_PREFIX_LENGTH, TERM_WEIGHT } from './searchRepository';
 
 export type CityRow = Selectable<Cities>;
 export type CityTermRow = Selectable<CityTerms>;
+export type CityAreaTermRow = Selectable<CityAreaTerms>;
 
 /** Makes a concurrent import wait. Reads are not blocked. */
 export async function lockCityImport({ database }: DatabaseContext): Promise<void> {
   await sql`lock table cities in share row exclusive mode`.execute(database);
 }
 
-export async function hasCities({ database }: DatabaseContext): Promise<boolean> {
-  return (
-    (await database.selectFrom('cities').select('id').limit(1).executeTakeFirst()) !== undefined
-  );
+export async function hasCityImport(
+  { database }: DatabaseContext,
+  version: number,
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('cityImports')
+    .select('version')
+    .where('version', '=', version)
+    .executeTakeFirst();
+  return row !== undefined;
 }
 
-export async function insertCities({ database }: DatabaseContext, rows: CityRow[]): Promise<void> {
+export async function insertCityImport(
+  { database }: DatabaseContext,
+  version: number,
+): Promise<void> {
+  await database.insertInto('cityImports').values({ version }).execute();
+}
+
+/** TRUNCATE would block searches until the import commits. */
+export async function deleteCitySearchTerms({ database }: DatabaseContext): Promise<void> {
+  await database.deleteFrom('cityTerms').execute();
+  await database.deleteFrom('cityPrefixes').execute();
+  await database.deleteFrom('cityAreaTerms').execute();
+}
+
+/** Of an existing city, only the search columns change: venues and matches copy its position and time zone. */
+export async function upsertCities({ database }: DatabaseContext, rows: CityRow[]): Promise<void> {
   await sql`
     insert into cities (id, name, region, country, lat, lon, grid_cell, area_cells, lat_span, lon_span,
-                        time_zone, population, feature_code, search_name, qualifiers)
+                        time_zone, population, feature_code, search_name, search_county, qualifiers)
     select * from json_to_recordset(${JSON.stringify(rows)}) as city(
       id text, name text, region text, country text, lat float8, lon float8, "gridCell" integer,
       "areaCells" integer[], "latSpan" float8, "lonSpan" float8,
-      "timeZone" text, population integer, "featureCode" text, "searchName" text, qualifiers text[]
-    )`.execute(database);
+      "timeZone" text, population integer, "featureCode" text, "searchName" text,
+      "searchCounty" text, qualifiers text[]
+    )
+    on conflict (id) do update set
+      search_name = excluded.search_name,
+      search_county = excluded.search_county,
+      qualifiers = excluded.qualifiers`.execute(database);
 }
 
 export async function insertCityTerms(
@@ -38,6 +65,16 @@ export async function insertCityTerms(
     insert into city_terms (term, city_id, is_alternate, population)
     select * from json_to_recordset(${JSON.stringify(rows)})
       as city_term(term text, "cityId" text, "isAlternate" boolean, population integer)
+  `.execute(database);
+}
+
+export async function insertCityAreaTerms(
+  { database }: DatabaseContext,
+  rows: CityAreaTermRow[],
+): Promise<void> {
+  await sql`
+    insert into city_area_terms (term, city_id)
+    select * from json_to_recordset(${JSON.stringify(rows)}) as area_term(term text, "cityId" text)
   `.execute(database);
 }
 
@@ -59,5 +96,5 @@ export async function insertCityPrefixes({ database }: DatabaseContext): Promise
 
 /** Index-only scans need the visibility map that VACUUM builds. */
 export async function analyzeCityTables({ database }: DatabaseContext): Promise<void> {
-  await sql`vacuum analyze cities, city_terms, city_prefixes`.execute(database);
+  await sql`vacuum analyze cities, city_terms, city_prefixes, city_area_terms`.execute(database);
 }

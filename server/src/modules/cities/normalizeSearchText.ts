@@ -13,10 +13,14 @@ const FOLDED_LETTERS: Record<string, string> = {
   ς: 'σ',
 };
 const FOLDED_LETTER_PATTERN = new RegExp(`[${Object.keys(FOLDED_LETTERS).join('')}]`, 'g');
+/** Words that GeoNames and people add to a county's name: "Provincia de Málaga", "Co. Cork". */
+const COUNTY_DESIGNATORS = new Set(
+  'borough city co county de di district of province provincia'.split(' '),
+);
 
 /**
  * Reduces text to lowercase letters and digits, with one space between words. Stored terms are
- * normalized with this function too, so a change needs a migration.
+ * normalized with this function too, so a change needs a new CITY_IMPORT_VERSION.
  */
 export function normalizeSearchText(text: string): string {
   return (
@@ -34,6 +38,13 @@ export function normalizeSearchText(text: string): string {
 
 export function normalizeDistinct(texts: string[]): string[] {
   return [...new Set(texts.map(normalizeSearchText))].filter(text => text !== '');
+}
+
+export function normalizeCountyName(text: string): string {
+  return normalizeSearchText(text)
+    .split(' ')
+    .filter(word => !COUNTY_DESIGNATORS.has(word))
+    .join(' ');
 }
 
 export function removeSpaces(text: string): string {

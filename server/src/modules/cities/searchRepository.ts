@@ -1,3 +1,4 @@
+import type { Coordinates } from '@sidefoot/api-contract/distance';
 import { sql, type RawBuilder } from 'kysely';
 
 import type { DatabaseContext } from '../../context';
@@ -10,13 +11,14 @@ const MAX_SIMILAR_CANDIDATES = 60;
 export const TERM_WEIGHT = sql`(case when is_alternate then population / 100 else population end)`;
 
 /** pg parses JSON faster than an array literal. */
-const QUALIFIERS = sql`to_json(qualifiers) as qualifiers`;
+const CITY_COLUMNS = sql`population, lat, lon, search_county, to_json(qualifiers) as qualifiers`;
 
-export interface CityCandidate {
+export interface CityCandidate extends Coordinates {
   cityId: string;
   term: string;
   isAlternate: boolean;
   population: number;
+  searchCounty: string;
   qualifiers: string[];
 }
 
@@ -25,6 +27,8 @@ interface TermLookup {
   wholeTerms: string[];
   /** Only the largest cities with one of these prefixes are returned. */
   prefixes: string[];
+  /** Returns the largest cities of the regions and countries with this name. */
+  areaTerm?: string;
 }
 
 /** A range, because LIKE uses an index only for a constant pattern. chr(1114111) is the last code point. */
@@ -42,18 +46,20 @@ function toTextArray(terms: string[]): RawBuilder<string[]> {
 
 export async function findCandidatesByTerm(
   { database }: DatabaseContext,
-  { wholeTerms, prefixes }: TermLookup,
+  { wholeTerms, prefixes, areaTerm = '' }: TermLookup,
 ): Promise<CityCandidate[]> {
   const shortPrefixes = prefixes.filter(({ length }) => length <= MAX_PRECOMPUTED_PREFIX_LENGTH);
   const longPrefixes = prefixes.filter(({ length }) => length > MAX_PRECOMPUTED_PREFIX_LENGTH);
   const { rows } = await sql<CityCandidate>`
-    select city_id, term, is_alternate, population, ${QUALIFIERS}
+    select city_id, term, is_alternate, ${CITY_COLUMNS}
     from (
       select term, city_id, is_alternate from city_terms
       where term = any(${toTextArray(wholeTerms)})
       union all
       select term, city_id, is_alternate from city_prefixes
       where prefix = any(${toTextArray(shortPrefixes)})
+      union all
+      select term, city_id, true as is_alternate from city_area_terms where term = ${areaTerm}
       union all (
         select term, city_id, is_alternate
         from unnest(${toTextArray(longPrefixes)}) as prefix
@@ -74,7 +80,7 @@ export async function findCandidatesByAffix(
   { name, prefixes, suffix }: { name: string; prefixes: string[]; suffix: string },
 ): Promise<CityCandidate[]> {
   const { rows } = await sql<CityCandidate>`
-    select id as city_id, search_name as term, false as is_alternate, population, ${QUALIFIERS}
+    select id as city_id, search_name as term, false as is_alternate, ${CITY_COLUMNS}
     from cities
     where id = any(array(
       select id from (
