@@ -3,7 +3,7 @@ import { normalizeSearchText } from './normalizeSearchText';
 const POSTAL_CODE_PATTERN = /^\d{4,}$/;
 const LATIN_LETTERS = 'abcdefghijklmnopqrstuvwxyz ';
 const MAX_QUALIFIER_WORD_COUNT = 5;
-const MAX_LEADING_WORD_COUNT = 2;
+const MAX_LEADING_WORD_COUNT = 3;
 
 /** One way to read a query: a city's name, and other words that may be its region or country ('' for none). */
 export interface QuerySplit {
@@ -11,12 +11,16 @@ export interface QuerySplit {
   qualifier: string;
 }
 
+export interface LeadingWordsSplit extends QuerySplit {
+  leadingWords: string;
+}
+
 export interface CityQuery {
   text: string;
   /** "portland" and "maine". The first has no qualifier. */
   nameFirstSplits: QuerySplit[];
-  /** "texas" and "austin", or "downtown" and "toronto". */
-  nameLastSplits: QuerySplit[];
+  /** "texas" before "austin", or "hackney" before "london" and "uk". */
+  leadingWordsSplits: LeadingWordsSplit[];
 }
 
 function listNameFirstSplits(words: string[]): QuerySplit[] {
@@ -30,10 +34,12 @@ function listNameFirstSplits(words: string[]): QuerySplit[] {
   });
 }
 
-function listNameLastSplits(words: string[]): QuerySplit[] {
+function listLeadingWordsSplits({ name, qualifier }: QuerySplit): LeadingWordsSplit[] {
+  const words = name.split(' ');
   return words.slice(1, MAX_LEADING_WORD_COUNT + 1).map((_, index) => ({
+    leadingWords: words.slice(0, index + 1).join(' '),
     name: words.slice(index + 1).join(' '),
-    qualifier: words.slice(0, index + 1).join(' '),
+    qualifier,
   }));
 }
 
@@ -42,10 +48,11 @@ export function parseCityQuery(typedText: string): CityQuery {
   const words = normalizeSearchText(typedText)
     .split(' ')
     .filter(word => !POSTAL_CODE_PATTERN.test(word));
+  const nameFirstSplits = listNameFirstSplits(words);
   return {
     text: words.join(' '),
-    nameFirstSplits: listNameFirstSplits(words),
-    nameLastSplits: listNameLastSplits(words),
+    nameFirstSplits,
+    leadingWordsSplits: nameFirstSplits.flatMap(listLeadingWordsSplits),
   };
 }
 

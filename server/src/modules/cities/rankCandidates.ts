@@ -1,7 +1,8 @@
+import { getDistanceKm } from '@sidefoot/api-contract/distance';
 import getEditDistance from 'damerau-levenshtein';
 
-import { removeSpaces } from './normalizeSearchText';
-import type { CityQuery, QuerySplit } from './queryVariants';
+import { normalizeCountyName, removeSpaces } from './normalizeSearchText';
+import type { CityQuery, LeadingWordsSplit, QuerySplit } from './queryVariants';
 import type { CityCandidate } from './searchRepository';
 
 // A score is log10(population) plus these terms, so -1 weighs as much as a tenth of the population.
@@ -16,13 +17,26 @@ const EDIT_SCORE = -3.2;
 const INEXACT_QUALIFIER_SCORE = -2;
 const UNMATCHED_QUALIFIER_SCORE = -9;
 const LEADING_QUALIFIER_SCORE = -2;
-/** Below UNMATCHED_QUALIFIER_SCORE, so that "canterbury kent" finds Canterbury before Kent. */
+/** Below INEXACT_QUALIFIER_SCORE, so that an unfinished word is read as a region first. */
+const COUNTY_SCORE = -3;
+/** Below a qualifier's 0, so that "newark new york" finds the Newark in that state first. */
+const PARENT_CITY_SCORE = -2;
+/** Low enough that "north sydney" finds North Sydney before Sydney. */
+const COMPASS_DIRECTION_SCORE = -5;
+/** Below UNMATCHED_QUALIFIER_SCORE, because the first of two names is more often the city. */
 const UNMATCHED_LEADING_WORDS_SCORE = -9.5;
 /** Some administrative seats have a recorded population of 0. */
 const MIN_SCORED_POPULATION = 500;
 
+const MIN_COUNTY_LENGTH = 3;
+const MAX_PARENT_DISTANCE_KM = 30;
+/** Of two cities of similar size, such as Minneapolis and Saint Paul, neither is the parent. */
+const MIN_PARENT_POPULATION_RATIO = 2;
+const COMPASS_DIRECTION_PATTERN = /^((north|south|east|west) ?)+$/;
+
 export const MIN_ONE_EDIT_LENGTH = 4;
 export const MIN_TWO_EDIT_LENGTH = 7;
+const MIN_THREE_EDIT_LENGTH = 11;
 
 export interface RankedCity {
   cityId: string;
@@ -30,7 +44,11 @@ export interface RankedCity {
 }
 
 function getMaxEditCount({ length }: string): number {
-  return Number(length >= MIN_ONE_EDIT_LENGTH) + Number(length >= MIN_TWO_EDIT_LENGTH);
+  return (
+    Number(length >= MIN_ONE_EDIT_LENGTH) +
+    Number(length >= MIN_TWO_EDIT_LENGTH) +
+    Number(length >= MIN_THREE_EDIT_LENGTH)
+  );
 }
 
 /** Returns Infinity for more than maxEditCount edits. */
@@ -92,36 +110,82 @@ function scoreQualifier(typedText: string, qualifiers: string[]): number {
   return endings.some(isPartialOrMistyped) ? INEXACT_QUALIFIER_SCORE : UNMATCHED_QUALIFIER_SCORE;
 }
 
-function scoreNameFirstSplit({ name, qualifier }: QuerySplit, candidate: CityCandidate): number {
+function scoreSplit({ name, qualifier }: QuerySplit, candidate: CityCandidate): number {
   const nameScore = scoreName(name, candidate);
   return nameScore === -Infinity
     ? nameScore
     : nameScore + scoreQualifier(removeSpaces(qualifier), candidate.qualifiers);
 }
 
-/** This order is rare, so it counts only for a whole name without a typo. */
-function scoreNameLastSplit({ name, qualifier }: QuerySplit, candidate: CityCandidate): number {
-  if (name !== candidate.term) {
-    return -Infinity;
+function scoreLeadingWords(leadingWords: string, { qualifiers }: CityCandidate): number {
+  if (qualifiers.includes(removeSpaces(leadingWords))) {
+    return LEADING_QUALIFIER_SCORE;
   }
-  const isQualifier = candidate.qualifiers.includes(removeSpaces(qualifier));
-  return (
-    scoreName(name, candidate) +
-    (isQualifier ? LEADING_QUALIFIER_SCORE : UNMATCHED_LEADING_WORDS_SCORE)
-  );
+  return COMPASS_DIRECTION_PATTERN.test(leadingWords)
+    ? COMPASS_DIRECTION_SCORE
+    : UNMATCHED_LEADING_WORDS_SCORE;
+}
+
+/** typedText can be unfinished and can omit the county's first words: "yorks" for North Yorkshire. */
+function isInCounty({ searchCounty }: CityCandidate, typedText: string): boolean {
+  const typedCounty = normalizeCountyName(typedText);
+  return typedCounty.length >= MIN_COUNTY_LENGTH && ` ${searchCounty}`.includes(` ${typedCounty}`);
+}
+
+/** These forms are rare, so they count only for a whole name without a typo. */
+function scoreLeadingWordsSplit(split: LeadingWordsSplit, candidate: CityCandidate): number {
+  const { leadingWords, name, qualifier } = split;
+  if (candidate.term === name) {
+    return scoreSplit(split, candidate) + scoreLeadingWords(leadingWords, candidate);
+  }
+  if (candidate.term === leadingWords && isInCounty(candidate, name)) {
+    return scoreSplit({ name: leadingWords, qualifier }, candidate) + COUNTY_SCORE;
+  }
+  return -Infinity;
+}
+
+function toRankedCity({ cityId, population }: CityCandidate, textScore: number): RankedCity {
+  return { cityId, score: Math.log10(Math.max(population, MIN_SCORED_POPULATION)) + textScore };
 }
 
 /** Scores the candidate under the best split of the query. -Infinity means that none fits. */
 export function scoreCandidate(query: CityQuery, candidate: CityCandidate): RankedCity {
   const splitScores = [
-    ...query.nameFirstSplits.map(split => scoreNameFirstSplit(split, candidate)),
-    ...query.nameLastSplits.map(split => scoreNameLastSplit(split, candidate)),
+    ...query.nameFirstSplits.map(split => scoreSplit(split, candidate)),
+    ...query.leadingWordsSplits.map(split => scoreLeadingWordsSplit(split, candidate)),
   ];
-  return {
-    cityId: candidate.cityId,
-    score:
-      Math.log10(Math.max(candidate.population, MIN_SCORED_POPULATION)) + Math.max(...splitScores),
-  };
+  return toRankedCity(candidate, Math.max(...splitScores));
+}
+
+/** Excludes alternate names, of which many are former ones: Paterson, near New York City, has "Manchester". */
+function isDistrictOf(district: CityCandidate, parent: CityCandidate): boolean {
+  return (
+    !district.isAlternate &&
+    parent.population > district.population * MIN_PARENT_POPULATION_RATIO &&
+    getDistanceKm(parent, district) <= MAX_PARENT_DISTANCE_KM
+  );
+}
+
+function filterDistricts(candidates: CityCandidate[], parents: CityCandidate[]): CityCandidate[] {
+  return candidates.filter(candidate => parents.some(parent => isDistrictOf(candidate, parent)));
+}
+
+/** Scores the districts and suburbs named with their parent city: "hackney london", "london hackney". */
+export function scoreDistricts(query: CityQuery, candidates: CityCandidate[]): RankedCity[] {
+  return query.leadingWordsSplits.flatMap(({ leadingWords, name, qualifier }) => {
+    const firstCities = candidates.filter(({ term }) => term === leadingWords);
+    const secondCities = candidates.filter(({ term }) => term === name);
+    const districts = [
+      ...filterDistricts(firstCities, secondCities),
+      ...filterDistricts(secondCities, firstCities),
+    ];
+    return districts.map(district =>
+      toRankedCity(
+        district,
+        scoreSplit({ name: district.term, qualifier }, district) + PARENT_CITY_SCORE,
+      ),
+    );
+  });
 }
 
 /** Keeps the best score of each city that fits the query, best city first. */

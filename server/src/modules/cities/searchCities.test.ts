@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { createTestMatch, sendRequest, setUpTestServer } from '../../../../test/server';
 import { readGeoNamesCities } from './readGeoNamesCities';
@@ -7,6 +7,7 @@ import { readGeoNamesCities } from './readGeoNamesCities';
 setUpTestServer({ readCities: readGeoNamesCities });
 
 const searchCities = (q: string) => sendRequest('GET /cities', { query: { q } });
+const getFirstResult = async (q: string) => (await searchCities(q)).body.items[0];
 
 it.each([
   ['portl', 'Portland', 'Oregon'],
@@ -43,7 +44,110 @@ it.each([
   ['75011 Paris', 'Paris', 'Île-de-France'],
   ['birmingham america', 'Birmingham', 'Alabama'],
 ])('ranks first for %j: %s, %s', async (query, name, region) => {
-  expect((await searchCities(query)).body.items[0]).toMatchObject({ name, region });
+  expect(await getFirstResult(query)).toMatchObject({ name, region });
+});
+
+describe('a district or suburb with its parent city', () => {
+  it('ranks the district first', async () => {
+    expect(await getFirstResult('hackney london')).toMatchObject({ name: 'Hackney' });
+  });
+
+  it('accepts the parent before the district', async () => {
+    expect(await getFirstResult('london croydon')).toMatchObject({
+      name: 'Croydon',
+      region: 'England',
+    });
+  });
+
+  it('accepts any term of the parent', async () => {
+    expect(await getFirstResult('woodside nyc')).toMatchObject({
+      name: 'Woodside',
+      region: 'New York',
+    });
+  });
+
+  it('accepts a qualifier after the parent', async () => {
+    expect(await getFirstResult('Lincoln Park, Chicago, IL')).toMatchObject({
+      name: 'Lincoln Park',
+      region: 'Illinois',
+    });
+  });
+
+  it('prefers a region to a parent of the same name', async () => {
+    expect(await getFirstResult('newark new york')).toMatchObject({
+      name: 'Newark',
+      region: 'New York',
+    });
+  });
+
+  it('does not treat a nearby city of similar population as a district', async () => {
+    expect(await getFirstResult('minneapolis st paul')).toMatchObject({ name: 'Minneapolis' });
+  });
+});
+
+describe('a town with its county', () => {
+  it('ranks the town above larger cities of the same name', async () => {
+    expect(await getFirstResult('richmond north yorkshire')).toMatchObject({
+      name: 'Richmond',
+      region: 'England',
+    });
+  });
+
+  it('accepts part of the county name', async () => {
+    expect(await getFirstResult('richmond yorks')).toMatchObject({
+      name: 'Richmond',
+      region: 'England',
+    });
+  });
+
+  it('ignores a designator such as "Co."', async () => {
+    expect(await getFirstResult('Cobh, Co. Cork')).toMatchObject({ name: 'Cobh' });
+  });
+});
+
+describe('a region or country alone', () => {
+  it('returns the largest cities of a region', async () => {
+    expect((await searchCities('texas')).body.items.slice(0, 3)).toMatchObject([
+      { name: 'Houston' },
+      { name: 'San Antonio' },
+      { name: 'Dallas' },
+    ]);
+  });
+
+  it('ranks the largest city of a country first', async () => {
+    expect(await getFirstResult('portugal')).toMatchObject({ name: 'Lisbon' });
+  });
+
+  it('accepts an alphabetic region code', async () => {
+    expect(await getFirstResult('dc')).toMatchObject({
+      name: 'Washington',
+      region: 'District of Columbia',
+    });
+  });
+});
+
+describe('a compass direction before a name', () => {
+  it('ranks the named city above a typo correction (East London)', async () => {
+    expect(await getFirstResult('west london')).toMatchObject({
+      name: 'London',
+      region: 'England',
+    });
+  });
+
+  it('prefers a city whose name includes the direction', async () => {
+    expect(await getFirstResult('north sydney')).toMatchObject({ name: 'North Sydney' });
+  });
+});
+
+it('corrects three edits in a text of 11 characters', async () => {
+  expect(await getFirstResult('edinborough')).toMatchObject({
+    name: 'Edinburgh',
+    region: 'Scotland',
+  });
+});
+
+it('finds an abbreviated name typed without spaces', async () => {
+  expect(await getFirstResult('stjeandeluz')).toMatchObject({ name: 'Saint-Jean-de-Luz' });
 });
 
 it('counts upcoming matches separately for cities of the same name', async () => {

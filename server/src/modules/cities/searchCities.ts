@@ -13,6 +13,7 @@ import {
   MIN_TWO_EDIT_LENGTH,
   rankCandidates,
   scoreCandidate,
+  scoreDistricts,
   type RankedCity,
 } from './rankCandidates';
 import {
@@ -40,11 +41,12 @@ function listTypoVariants(text: string, minLength: number): string[] {
     : [];
 }
 
-const findAsTyped: CandidateLookup = (context, { text, nameFirstSplits, nameLastSplits }) => {
+const findAsTyped: CandidateLookup = (context, { text, nameFirstSplits, leadingWordsSplits }) => {
   const names = listNames(nameFirstSplits);
   return findCandidatesByTerm(context, {
-    wholeTerms: [...names, ...names.map(removeSpaces), ...listNames(nameLastSplits)],
+    wholeTerms: [...names, ...names.map(removeSpaces), ...listNames(leadingWordsSplits)],
     prefixes: [text],
+    areaTerm: text,
   });
 };
 
@@ -63,7 +65,10 @@ const findUnfinishedWithOneTypo: CandidateLookup = (context, { text }) =>
     prefixes: listTypoVariants(text, MIN_EDITED_PREFIX_LENGTH),
   });
 
-/** Of two typos, either at most one is in the head of the name, or none is in its tail. */
+/**
+ * Of two typos, either at most one is in the head of the name, or none is in its tail. A name with
+ * three typos is found when the same holds.
+ */
 const findWithTwoTypos: CandidateLookup = async (context, { nameFirstSplits }) => {
   const names = listNames(nameFirstSplits);
   const candidates: CityCandidate[] = [];
@@ -92,6 +97,7 @@ async function rankCities(context: DatabaseContext, query: CityQuery): Promise<R
     rankedCities = rankCandidates([
       ...rankedCities,
       ...candidates.map(candidate => scoreCandidate(query, candidate)),
+      ...scoreDistricts(query, candidates),
     ]);
     const [best] = rankedCities;
     if (best && best.score >= sufficientScore) {
