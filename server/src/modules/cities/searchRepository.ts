@@ -10,7 +10,7 @@ const MAX_SIMILAR_CANDIDATES = 60;
 /** Orders terms as scoreCandidate does: an alternate name counts as a hundredth of the population. */
 export const TERM_WEIGHT = sql`(case when is_alternate then population / 100 else population end)`;
 
-/** pg parses JSON faster than an array literal. */
+/** pg parses the qualifiers faster as JSON than as an array literal. */
 const CITY_COLUMNS = sql`population, lat, lon, search_county, to_json(qualifiers) as qualifiers`;
 
 export interface CityCandidate extends Coordinates {
