@@ -3,6 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useLoadNextPage } from '../hooks/useLoadNextPage';
 import type { PagedQuery } from '../hooks/usePagedQuery';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { sizes, spacing, useTheme } from '../theme';
@@ -12,12 +13,6 @@ interface PagedListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
   /** The query that `data` was derived from. */
   query: PagedQuery<unknown>;
-}
-
-export function loadNextPage(query: PagedQuery<unknown>): void {
-  if (query.hasNextPage && !query.isFetchingNextPage) {
-    void query.fetchNextPage();
-  }
 }
 
 export function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
@@ -49,6 +44,7 @@ export function NextPageStatus({ query }: { query: PagedQuery<unknown> }): React
 /** A FlashList with the screen gutter, pull-to-refresh and paging. Render it inside QueryContent. */
 export function PagedList<Item>({ query, ...listProps }: PagedListProps<Item>): ReactNode {
   const refreshControl = useRefreshControl(query.refetch);
+  const loadNextPage = useLoadNextPage(query);
 
   return (
     <FlashList
@@ -59,7 +55,7 @@ export function PagedList<Item>({ query, ...listProps }: PagedListProps<Item>): 
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListFooterComponent={<NextPageStatus query={query} />}
-      onEndReached={() => loadNextPage(query)}
+      onEndReached={loadNextPage}
       {...listProps}
     />
   );

@@ -2,9 +2,10 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Conversation, Message } from '@sidefoot/api-contract';
 import { EmptyState } from '@ui/shared/components/EmptyState';
 import { IconButton } from '@ui/shared/components/IconButton';
-import { loadNextPage, NextPageStatus } from '@ui/shared/components/PagedList';
+import { NextPageStatus } from '@ui/shared/components/PagedList';
 import { Column } from '@ui/shared/components/Stack';
 import { useFormatters } from '@ui/shared/hooks/useFormatters';
+import { useLoadNextPage } from '@ui/shared/hooks/useLoadNextPage';
 import type { PagedQuery } from '@ui/shared/hooks/usePagedQuery';
 import { sizes, spacing } from '@ui/shared/theme';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
@@ -46,6 +47,7 @@ export function MessageList({
   const { toDeviceDate } = useFormatters();
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const [isAtEnd, setIsAtEnd] = useState(true);
+  const loadNextPage = useLoadNextPage(query);
 
   const outgoingMessages = useOutgoingMessages(conversation.id, messages);
   // The oldest row's headings depend on the next page. Showing it now would make the list jump then.
@@ -104,7 +106,7 @@ export function MessageList({
             <MessageItem row={item} conversation={conversation} onLongPress={onLongPress} />
           )
         }
-        onStartReached={() => loadNextPage(query)}
+        onStartReached={loadNextPage}
         onScroll={event => setIsAtEnd(isScrolledToEnd(event.nativeEvent))}
       />
       {!isAtEnd && (
