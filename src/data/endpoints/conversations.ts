@@ -4,15 +4,17 @@ import type {
   Message,
   MessagePage,
   Page,
+  PageQuery,
   SendMessagePayload,
   UnreadCounts,
 } from '@sidefoot/api-contract';
+import { MAX_PAGE_SIZE } from '@sidefoot/api-contract/constants';
 
 import type { ApiClient } from '../api/ApiClient';
 import type { RealtimeClient } from '../realtime/RealtimeClient';
 
 /** More than fills the tallest screen. */
-const MESSAGE_PAGE_SIZE = 40;
+export const MESSAGE_PAGE_SIZE = 40;
 
 export function fetchInbox(
   api: ApiClient,
@@ -42,14 +44,23 @@ export function setConversationMuted(
   return api.request('PUT', `/conversations/${conversationId}/mute`, { body: { isMuted } });
 }
 
-export function fetchMessages(
+/** A limit above MAX_PAGE_SIZE takes several requests. */
+export async function fetchMessages(
   api: ApiClient,
   conversationId: string,
-  cursor?: string,
+  { cursor, limit }: PageQuery,
 ): Promise<MessagePage> {
-  return api.request('GET', `/conversations/${conversationId}/messages`, {
-    query: { cursor, limit: MESSAGE_PAGE_SIZE },
+  const page = await api.request<MessagePage>('GET', `/conversations/${conversationId}/messages`, {
+    query: { cursor, limit: Math.min(limit, MAX_PAGE_SIZE) },
   });
+  if (limit <= MAX_PAGE_SIZE || page.nextCursor === null) {
+    return page;
+  }
+  const { items, nextCursor } = await fetchMessages(api, conversationId, {
+    cursor: page.nextCursor,
+    limit: limit - MAX_PAGE_SIZE,
+  });
+  return { ...page, items: [...page.items, ...items], nextCursor };
 }
 
 export function deleteMessage(api: ApiClient, messageId: string): Promise<void> {

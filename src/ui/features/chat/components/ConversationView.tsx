@@ -20,6 +20,15 @@ interface ConversationViewProps {
   messagesQuery: PagedQuery<Message>;
 }
 
+/** True for a deleted or hidden message, and false for one that is older than the loaded pages. */
+function isMessageRemoved(
+  { sequenceNumber }: Message,
+  { data: messages, hasNextPage }: PagedQuery<Message>,
+): boolean {
+  const closestMessage = messages?.find(message => message.sequenceNumber <= sequenceNumber);
+  return closestMessage ? closestMessage.sequenceNumber !== sequenceNumber : !hasNextPage;
+}
+
 export function ConversationView({
   conversation,
   messagesQuery,
@@ -27,11 +36,12 @@ export function ConversationView({
   const { t } = useTranslation();
   const { id, match, isReadOnly } = conversation;
   const [selectedMessage, setSelectedMessage] = useState<Message>();
-  // An id, so that the quote disappears when its message is deleted or its author is blocked.
-  const [replyTargetId, setReplyTargetId] = useState<string>();
-  const listMessageActions = useMessageActions(conversation, message =>
-    setReplyTargetId(message.id),
-  );
+  const [replyTarget, setReplyTarget] = useState<Message>();
+  const listMessageActions = useMessageActions(conversation, setReplyTarget);
+
+  if (replyTarget && isMessageRemoved(replyTarget, messagesQuery)) {
+    setReplyTarget(undefined);
+  }
 
   const footer = isReadOnly ? (
     <Notice
@@ -41,8 +51,8 @@ export function ConversationView({
   ) : (
     <MessageComposer
       conversationId={id}
-      replyTarget={messagesQuery.data?.find(message => message.id === replyTargetId)}
-      onReplyEnd={() => setReplyTargetId(undefined)}
+      replyTarget={replyTarget}
+      onReplyEnd={() => setReplyTarget(undefined)}
     />
   );
 
