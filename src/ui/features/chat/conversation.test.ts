@@ -12,47 +12,38 @@ import {
   setUpAppTests,
   waitForSocket,
 } from '../../../../test/app';
+import { openChat, sendText } from '../../../../test/app/chat';
 
 setUpAppTests();
-
-/** Opens a direct conversation as the recipient of one message. */
-async function openChat() {
-  const chat = await server.createTestDirectChat();
-  await server.sendTestMessage(chat.sender.id, chat.conversationId, { body: 'Who has a ball?' });
-  const app = await renderApp({ user: chat.recipient });
-  await waitForSocket(app.services);
-  openScreen('Conversation', { conversationId: chat.conversationId });
-  await screen.findByText('Who has a ball?');
-  return { ...chat, ...app };
-}
-
-async function sendText(text: string) {
-  await fillField('Write a message', text);
-  await pressButton('Send');
-}
-
-/** Returns the payload of the request that failed. */
-async function sendTextWithFailure({ realtime }, text: string) {
-  await fillField('Write a message', text);
-  const sendRequest = jest.spyOn(realtime, 'sendRequest').mockRejectedValue(new NetworkError());
-  await pressButton('Send');
-  await screen.findByText('Not sent');
-  const [, payload] = sendRequest.mock.calls.find(([type]) => type === 'message.send');
-  sendRequest.mockRestore();
-  return payload;
-}
-
-function listLoadedBodies() {
-  return screen
-    .UNSAFE_getByProps({ testID: 'message-list' })
-    .props.data.map(row => row.message.body);
-}
 
 it('acceptance check 8: shows 1 ball after the first tap and 0 after the second', async () => {
   await openChat();
 
   await pressButton('0 balls');
   await pressButton('1 ball');
+
+  expect(await screen.findByRole('button', { name: '0 balls' })).toBeOnTheScreen();
+});
+
+it('counts the user’s ball before the server responds', async () => {
+  const { services } = await openChat();
+  jest.spyOn(services.realtime, 'sendRequest').mockReturnValue(new Promise(() => {}));
+
+  await pressButton('0 balls');
+
+  expect(await screen.findByRole('button', { name: '1 ball' })).toBeSelected();
+});
+
+it('removes the user’s ball when reaction.toggle fails', async () => {
+  const { services } = await openChat();
+  let rejectRequest;
+  jest
+    .spyOn(services.realtime, 'sendRequest')
+    .mockReturnValue(new Promise((_resolve, reject) => (rejectRequest = reject)));
+  await pressButton('0 balls');
+  await screen.findByRole('button', { name: '1 ball' });
+
+  rejectRequest(new NetworkError());
 
   expect(await screen.findByRole('button', { name: '0 balls' })).toBeOnTheScreen();
 });
@@ -72,31 +63,6 @@ it('sends a reply with a quote', async () => {
   );
 });
 
-it('keeps the clientMessageId when Retry follows a failed send', async () => {
-  const { conversationId, sender, services } = await openChat();
-  const { clientMessageId } = await sendTextWithFailure(services, 'I do');
-
-  await pressButton('Retry');
-
-  await waitFor(async () =>
-    expect((await server.listTestMessages(sender, conversationId))[0]).toMatchObject({
-      body: 'I do',
-      clientMessageId,
-    }),
-  );
-});
-
-it('does not offer Retry for a deleted message whose response was lost', async () => {
-  const { conversationId, recipient, services } = await openChat();
-  const payload = await sendTextWithFailure(services, 'I do');
-  const message = await server.sendTestMessage(recipient.id, conversationId, payload);
-  await waitFor(() => expect(screen.queryByText('Not sent')).not.toBeOnTheScreen());
-
-  await server.sendRequest(`DELETE /messages/${message.id}`, { user: recipient });
-
-  await waitFor(() => expect(screen.queryByText('I do')).not.toBeOnTheScreen());
-});
-
 it('copies the text of a message', async () => {
   const { device } = await openChat();
   fireEvent(screen.getByText('Who has a ball?'), 'longPress');
@@ -106,20 +72,41 @@ it('copies the text of a message', async () => {
   await waitFor(() => expect(device.clipboard.text).toBe('Who has a ball?'));
 });
 
-it.each([3, 45])('shows %i messages from a disconnection once and in order', async messageCount => {
-  const { conversationId, sender, device } = await openChat();
-  act(() => device.networkMonitor.setConnected(false));
-  const bodies = Array.from({ length: messageCount }, (_, index) => `Missed ${index}`);
-  for (const body of bodies) {
-    await server.sendTestMessage(sender.id, conversationId, { body });
-  }
+it('deletes the user’s message from its sheet', async () => {
+  const { conversationId, recipient } = await openChat();
+  await server.sendTestMessage(recipient.id, conversationId, { body: 'I do' });
+  fireEvent(await screen.findByText('I do'), 'longPress');
+  await pressDialogButton('Delete');
+  await screen.findByText('Delete this message?');
 
-  act(() => device.networkMonitor.setConnected(true));
+  await pressDialogButton('Delete');
 
-  await waitFor(() => {
-    fireEvent(screen.getByTestId('message-list'), 'startReached');
-    expect(listLoadedBodies()).toEqual(['Who has a ball?', ...bodies]);
-  });
+  await waitFor(() => expect(screen.queryByText('I do')).not.toBeOnTheScreen());
+});
+
+it('mutes the conversation from its menu', async () => {
+  const { conversationId, recipient } = await openChat();
+  await pressButton('Chat options');
+
+  await pressDialogButton('Mute notifications');
+
+  await waitFor(async () =>
+    expect(
+      await server.sendRequest(`GET /conversations/${conversationId}`, { user: recipient }),
+    ).toMatchObject({ body: { isMuted: true } }),
+  );
+});
+
+it('replaces the composer with a notice when the match is cancelled', async () => {
+  const { conversationId, match, recipient } = await server.createTestMatchChat();
+  await waitForSocket((await renderApp({ user: recipient })).services);
+  openScreen('Conversation', { conversationId });
+  await screen.findByLabelText('Write a message');
+
+  await server.sendRequest(`DELETE /matches/${match.id}`, { user: { id: match.organizerId } });
+
+  await screen.findByText('This match was cancelled, so its chat is read-only.');
+  expect(screen.queryByLabelText('Write a message')).not.toBeOnTheScreen();
 });
 
 it('disables sending and keeps the messages while offline', async () => {

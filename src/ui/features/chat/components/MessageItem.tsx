@@ -12,7 +12,7 @@ import { avatarSizes, spacing } from '@ui/shared/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useToggleReaction } from '../hooks/useToggleReaction';
+import { useToggleReaction } from '../hooks/useReactions';
 import type { MessageRow } from '../messageRows';
 import { MessageBubble } from './MessageBubble';
 
@@ -83,7 +83,7 @@ export function MessageItem({
                 count={message.ballReactions.length}
                 hasReacted={message.ballReactions.some(id => id === userId)}
                 isDisabled={!isOnline || conversation.isReadOnly}
-                onToggle={() => toggleReaction(message.id)}
+                onToggle={() => toggleReaction(message)}
               />
             )}
           </Row>

@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import { useOutgoingMessages, type OutgoingMessage } from '../hooks/useOutgoingMessages';
+import { useOptimisticReactions } from '../hooks/useReactions';
 import { buildMessageRows, type MessageRow } from '../messageRows';
 import { MessageItem } from './MessageItem';
 import { OutgoingMessageItem } from './OutgoingMessageItem';
@@ -49,9 +50,10 @@ export function MessageList({
   const [isAtEnd, setIsAtEnd] = useState(true);
   const loadNextPage = useLoadNextPage(query);
 
+  const displayedMessages = useOptimisticReactions(messages);
   const outgoingMessages = useOutgoingMessages(conversation.id, messages);
   // The oldest row's headings depend on the next page. Showing it now would make the list jump then.
-  const rows = buildMessageRows(messages, toDeviceDate).slice(query.hasNextPage ? 1 : 0);
+  const rows = buildMessageRows(displayedMessages, toDeviceDate).slice(query.hasNextPage ? 1 : 0);
   const items = [...rows, ...outgoingMessages];
 
   const lastOutgoingId = outgoingMessages.at(-1)?.draft.clientMessageId;

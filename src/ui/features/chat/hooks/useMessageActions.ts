@@ -11,7 +11,7 @@ import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
 import { useSafetyActions } from '@ui/shared/safety/useSafetyActions';
 import { useTranslation } from 'react-i18next';
 
-import { useToggleReaction } from './useToggleReaction';
+import { useToggleReaction } from './useReactions';
 
 /** Returns a function that lists the actions of a message's long-press sheet. */
 export function useMessageActions(
@@ -57,7 +57,7 @@ export function useMessageActions(
         icon: 'soccer',
         title: t(hasReacted ? 'chat.messageActions.removeReaction' : 'chat.messageActions.react'),
         isDisabled,
-        onPress: () => toggleReaction(message.id),
+        onPress: () => toggleReaction(message),
       },
     ];
     if (message.body !== '') {
