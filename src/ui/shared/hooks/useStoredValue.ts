@@ -1,15 +1,17 @@
 import { queryKeys } from '@data/query/queryKeys';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
 
 import { useAccount } from '../context/AccountContext';
 import { useServices } from '../context/ServicesContext';
 
-interface StoredValue<Value> {
+export interface StoredValue<Value> {
   value: Value;
   /** True until the storage has been read; value is the default until then. */
   isLoading: boolean;
   storeValue: (value: Value) => void;
+  /** Derives the value from the latest one, after the storage has been read. */
+  updateValue: (update: (current: Value) => Value) => void;
 }
 
 /** A JSON value of the account that survives restarts and, unlike the query cache, never expires. */
@@ -17,11 +19,16 @@ export function useStoredValue<Value>(key: string, defaultValue: Value): StoredV
   const { errorReporter } = useServices();
   const { storage } = useAccount();
   const queryClient = useQueryClient();
-  const { data, isPending } = useQuery({
-    queryKey: queryKeys.storedValue(key),
-    queryFn: async () => JSON.parse((await storage.getItem(key)) ?? 'null') as Value | null,
-    networkMode: 'always',
-  });
+  const options = useMemo(
+    () =>
+      queryOptions({
+        queryKey: queryKeys.storedValue(key),
+        queryFn: async () => JSON.parse((await storage.getItem(key)) ?? 'null') as Value | null,
+        networkMode: 'always',
+      }),
+    [key, storage],
+  );
+  const { data, isPending } = useQuery(options);
   const storeValue = useCallback(
     (value: Value) => {
       queryClient.setQueryData(queryKeys.storedValue(key), value);
@@ -29,5 +36,15 @@ export function useStoredValue<Value>(key: string, defaultValue: Value): StoredV
     },
     [errorReporter, key, queryClient, storage],
   );
-  return { value: data ?? defaultValue, isLoading: isPending, storeValue };
+  const updateValue = useCallback(
+    (update: (current: Value) => Value) => {
+      void queryClient
+        .query(options)
+        .catch(errorReporter.reportError)
+        // Read again, because another update may have run since the query resolved.
+        .then(() => storeValue(update(queryClient.getQueryData(options.queryKey) ?? defaultValue)));
+    },
+    [defaultValue, errorReporter, options, queryClient, storeValue],
+  );
+  return { value: data ?? defaultValue, isLoading: isPending, storeValue, updateValue };
 }

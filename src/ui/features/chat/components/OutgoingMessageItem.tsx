@@ -1,12 +1,14 @@
 import { ApiError } from '@data/api/errors';
 import { AppText } from '@ui/shared/components/AppText';
 import { Button } from '@ui/shared/components/Button';
+import { useConfirm } from '@ui/shared/components/ConfirmProvider';
 import { Column, Row } from '@ui/shared/components/Stack';
 import { spacing } from '@ui/shared/theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useCopyText } from '../hooks/useCopyText';
 import { useOutgoingActions, type OutgoingMessage } from '../hooks/useOutgoingMessages';
 import { MessageBubble } from './MessageBubble';
 
@@ -17,37 +19,55 @@ interface OutgoingMessageItemProps {
 
 export function OutgoingMessageItem({
   conversationId,
-  message: { draft, error },
+  message: { draft, isSending, error },
 }: OutgoingMessageItemProps): ReactNode {
   const { t } = useTranslation();
+  const askConfirmation = useConfirm();
+  const copyText = useCopyText();
   const { sendDraft, discardDraft } = useOutgoingActions(conversationId);
+
+  function confirmDiscard(): void {
+    askConfirmation({
+      title: t('chat.discardTitle'),
+      message: t('chat.discardMessage'),
+      confirmLabel: t('chat.discard'),
+      isDestructive: true,
+      onConfirm: () => discardDraft(draft),
+    });
+  }
+
   return (
     <Column style={styles.message}>
       <MessageBubble content={draft} isOwn />
-      {error ? (
-        <Row gap="xxs" wraps style={styles.actions}>
-          <AppText role="alert" variant="caption" color="danger">
-            {error instanceof ApiError ? error.body.userMessage : t('chat.notSent')}
-          </AppText>
-          <Button
-            variant="text"
-            isCompact
-            label={t('chat.discard')}
-            onPress={() => discardDraft(draft)}
-          />
-          <Button
-            variant="text"
-            isCompact
-            icon="refresh"
-            label={t('common.retry')}
-            requiresNetwork
-            onPress={() => sendDraft(draft)}
-          />
-        </Row>
-      ) : (
-        <AppText variant="caption" color="textSecondary">
+      {isSending ? (
+        <AppText variant="caption" color="textSecondary" style={styles.status}>
           {t('chat.sending')}
         </AppText>
+      ) : (
+        <>
+          <AppText role="alert" variant="caption" color="danger" style={styles.status}>
+            {error instanceof ApiError ? error.body.userMessage : t('chat.notSent')}
+          </AppText>
+          <Row gap="xxs" wraps style={styles.actions}>
+            <Button variant="text" isCompact label={t('chat.discard')} onPress={confirmDiscard} />
+            {draft.body !== '' && (
+              <Button
+                variant="text"
+                isCompact
+                label={t('chat.copy')}
+                onPress={() => copyText(draft.body)}
+              />
+            )}
+            <Button
+              variant="text"
+              isCompact
+              icon="refresh"
+              label={t('common.retry')}
+              requiresNetwork
+              onPress={() => sendDraft(draft)}
+            />
+          </Row>
+        </>
       )}
     </Column>
   );
@@ -55,5 +75,6 @@ export function OutgoingMessageItem({
 
 const styles = StyleSheet.create({
   message: { alignItems: 'flex-end', paddingTop: spacing.xs, paddingLeft: spacing.xxxl },
+  status: { paddingTop: spacing.xs, textAlign: 'right' },
   actions: { justifyContent: 'flex-end' },
 });

@@ -3,14 +3,13 @@ import { queryKeys } from '@data/query/queryKeys';
 import type { Conversation, Message } from '@sidefoot/api-contract';
 import type { SheetAction } from '@ui/shared/components/ActionSheet';
 import { useConfirm } from '@ui/shared/components/ConfirmProvider';
-import { useShowToast } from '@ui/shared/components/ToastProvider';
-import { useServices } from '@ui/shared/context/ServicesContext';
 import { useApiMutation } from '@ui/shared/hooks/useApiMutation';
 import { useCurrentUser } from '@ui/shared/hooks/useCurrentUser';
 import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
 import { useSafetyActions } from '@ui/shared/safety/useSafetyActions';
 import { useTranslation } from 'react-i18next';
 
+import { useCopyText } from './useCopyText';
 import { useToggleReaction } from './useReactions';
 
 /** Returns a function that lists the actions of a message's long-press sheet. */
@@ -20,18 +19,12 @@ export function useMessageActions(
 ): (message: Message) => SheetAction[] {
   const { t } = useTranslation();
   const userId = useCurrentUser().id;
-  const { clipboard } = useServices();
-  const showToast = useShowToast();
+  const copyText = useCopyText();
   const isOnline = useIsOnline();
   const listSafetyActions = useSafetyActions();
   const askConfirmation = useConfirm();
   const toggleReaction = useToggleReaction();
   const deleteMutation = useApiMutation(queryKeys.messages(conversation.id), deleteMessage);
-
-  function copyBody({ body }: Message): void {
-    clipboard.copyText(body);
-    showToast(t('chat.messageActions.copied'));
-  }
 
   function confirmDeletion(message: Message): void {
     askConfirmation({
@@ -64,7 +57,7 @@ export function useMessageActions(
       actions.push({
         icon: 'content-copy',
         title: t('chat.messageActions.copy'),
-        onPress: () => copyBody(message),
+        onPress: () => copyText(message.body),
       });
     }
     if (message.authorId === userId) {

@@ -1,17 +1,10 @@
 import { sendMessage } from '@data/endpoints/conversations';
 import { addMessageToCache } from '@data/realtime/addMessageToCache';
 import type { Message } from '@sidefoot/api-contract';
-import {
-  useMutation,
-  useMutationState,
-  useQueryClient,
-  type QueryClient,
-} from '@tanstack/react-query';
+import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '@ui/shared/context/ServicesContext';
+import { useStoredValue, type StoredValue } from '@ui/shared/hooks/useStoredValue';
 import { useEffect } from 'react';
-
-/** A failed message is kept this long after its screen is closed. */
-const FAILED_MESSAGE_TTL_MS = 24 * 60 * 60_000;
 
 export type MessageDraft = Pick<
   Message,
@@ -20,7 +13,8 @@ export type MessageDraft = Pick<
 
 export interface OutgoingMessage {
   draft: MessageDraft;
-  /** Null while it is being sent. */
+  isSending: boolean;
+  /** The failure of the last attempt. It is not kept across a restart. */
   error: Error | null;
 }
 
@@ -30,56 +24,60 @@ interface OutgoingActions {
   discardDraft: (draft: MessageDraft) => void;
 }
 
+const NO_DRAFTS: MessageDraft[] = [];
+
 function getMutationKey(conversationId: string): string[] {
   return ['sendMessage', conversationId];
 }
 
-function includesDraft(messages: MessageDraft[], { clientMessageId }: MessageDraft): boolean {
-  return messages.some(message => message.clientMessageId === clientMessageId);
+function excludeDrafts(drafts: MessageDraft[], excluded: MessageDraft[]): MessageDraft[] {
+  return drafts.filter(draft =>
+    excluded.every(({ clientMessageId }) => clientMessageId !== draft.clientMessageId),
+  );
 }
 
-/** Removes the drafts that have the clientMessageId of one of `messages`. */
-function removeDrafts(
-  queryClient: QueryClient,
-  conversationId: string,
-  messages: MessageDraft[],
-): void {
-  const cache = queryClient.getMutationCache();
-  for (const mutation of cache.findAll({ mutationKey: getMutationKey(conversationId) })) {
-    if (includesDraft(messages, mutation.state.variables as MessageDraft)) {
-      cache.remove(mutation);
-    }
-  }
+function useStoredDrafts(conversationId: string): StoredValue<MessageDraft[]> {
+  return useStoredValue(`outgoingMessages:${conversationId}`, NO_DRAFTS);
 }
 
-/** Messages that are being sent or have failed. They live in the mutation cache, and are never resent automatically. */
+/** Messages that are being sent or have failed. They survive a restart, and are never resent automatically. */
 export function useOutgoingMessages(conversationId: string, history: Message[]): OutgoingMessage[] {
-  const queryClient = useQueryClient();
-  const outgoingMessages = useMutationState({
-    filters: {
-      mutationKey: getMutationKey(conversationId),
-      predicate: mutation =>
-        mutation.state.status === 'pending' || mutation.state.status === 'error',
-    },
-    select: ({ state }) => ({ draft: state.variables as MessageDraft, error: state.error }),
+  const { value: storedDrafts, updateValue } = useStoredDrafts(conversationId);
+  const attempts = useMutationState({
+    filters: { mutationKey: getMutationKey(conversationId) },
+    select: ({ state }): OutgoingMessage => ({
+      draft: state.variables as MessageDraft,
+      isSending: state.status !== 'error',
+      error: state.error,
+    }),
   });
 
-  // A message whose response was lost counts as failed, although the server has stored it.
-  useEffect(
-    () => removeDrafts(queryClient, conversationId, history),
-    [queryClient, conversationId, history],
+  // A message whose response was lost counts as failed until it appears in the history.
+  const drafts = excludeDrafts(storedDrafts, history);
+  const hasDeliveredDrafts = drafts.length < storedDrafts.length;
+  useEffect(() => {
+    if (hasDeliveredDrafts) {
+      updateValue(current => excludeDrafts(current, history));
+    }
+  }, [hasDeliveredDrafts, history, updateValue]);
+
+  const lastAttempts = new Map(attempts.map(attempt => [attempt.draft.clientMessageId, attempt]));
+  return drafts.map(
+    draft => lastAttempts.get(draft.clientMessageId) ?? { draft, isSending: false, error: null },
   );
-  return outgoingMessages.filter(({ draft }) => !includesDraft(history, draft));
 }
 
 export function useOutgoingActions(conversationId: string): OutgoingActions {
   const { realtime } = useServices();
   const queryClient = useQueryClient();
-  const mutationKey = getMutationKey(conversationId);
+  const { updateValue } = useStoredDrafts(conversationId);
+
+  function discardDraft(draft: MessageDraft): void {
+    updateValue(current => excludeDrafts(current, [draft]));
+  }
 
   const sendMutation = useMutation({
-    mutationKey,
-    gcTime: FAILED_MESSAGE_TTL_MS,
+    mutationKey: getMutationKey(conversationId),
     mutationFn: ({ clientMessageId, body, replyToId, attachments }: MessageDraft) =>
       sendMessage(realtime, {
         conversationId,
@@ -88,17 +86,12 @@ export function useOutgoingActions(conversationId: string): OutgoingActions {
         replyToId,
         attachmentIds: attachments.map(attachment => attachment.id),
       }),
-    onSuccess: message => addMessageToCache(queryClient, message),
+    onMutate: draft => updateValue(current => [...excludeDrafts(current, [draft]), draft]),
+    async onSuccess(message, draft) {
+      await addMessageToCache(queryClient, message);
+      discardDraft(draft);
+    },
   });
 
-  function discardDraft(draft: MessageDraft): void {
-    removeDrafts(queryClient, conversationId, [draft]);
-  }
-
-  function sendDraft(draft: MessageDraft): void {
-    discardDraft(draft);
-    sendMutation.mutate(draft);
-  }
-
-  return { sendDraft, discardDraft };
+  return { sendDraft: sendMutation.mutate, discardDraft };
 }
