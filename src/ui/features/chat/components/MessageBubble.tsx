@@ -1,5 +1,3 @@
-import { AppText } from '@ui/shared/components/AppText';
-import { Touchable } from '@ui/shared/components/Touchable';
 import { Quote } from '@ui/shared/composer/Quote';
 import { AttachmentList } from '@ui/shared/media/AttachmentList';
 import { createThemedStyles, radii, spacing } from '@ui/shared/theme';
@@ -9,6 +7,7 @@ import { View } from 'react-native';
 
 import type { MessageDraft } from '../hooks/useOutgoingMessages';
 import { getPreviewText } from '../messagePreview';
+import { MessageBody } from './MessageBody';
 
 const ATTACHMENT_BUBBLE_WIDTH = 248;
 
@@ -42,18 +41,7 @@ export function MessageBubble({ content, isOwn, onLongPress }: MessageBubbleProp
       {attachments.length > 0 && (
         <AttachmentList attachments={attachments} onLongPress={onLongPress} />
       )}
-      {body !== '' && (
-        <Touchable
-          accessibilityHint={t('chat.messageActions.hint')}
-          accessibilityActions={[{ name: 'longpress', label: t('chat.messageActions.title') }]}
-          onAccessibilityAction={onLongPress}
-          hitSlop={spacing.xs}
-          style={styles.body}
-          onLongPress={onLongPress}
-        >
-          <AppText color={isOwn ? 'onPrimary' : 'text'}>{body}</AppText>
-        </Touchable>
-      )}
+      {body !== '' && <MessageBody body={body} isOwn={isOwn} onLongPress={onLongPress} />}
     </View>
   );
 }
@@ -70,5 +58,4 @@ const useStyles = createThemedStyles(colors => ({
   ownBubble: { borderColor: colors.primary, backgroundColor: colors.primary },
   attachmentBubble: { width: ATTACHMENT_BUBBLE_WIDTH },
   quote: { padding: spacing.xs },
-  body: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 }));

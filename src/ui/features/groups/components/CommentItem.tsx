@@ -4,6 +4,7 @@ import { Icon } from '@ui/shared/components/Icon';
 import { ProfileAvatarButton } from '@ui/shared/components/ProfileAvatarButton';
 import { Column, Row } from '@ui/shared/components/Stack';
 import { Touchable } from '@ui/shared/components/Touchable';
+import { LinkedText } from '@ui/shared/links/LinkedText';
 import { avatarSizes, createThemedStyles, radii, spacing } from '@ui/shared/theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,9 +32,9 @@ export function CommentItem({
     <Row style={[styles.comment, comment.parentCommentId !== null && styles.reply]}>
       <ProfileAvatarButton player={author} size="small" />
       <Column isFlexible>
-        <View accessible style={styles.bubble}>
+        <View style={styles.bubble}>
           <AppText variant="label">{author.displayName}</AppText>
-          <AppText>{comment.body}</AppText>
+          <LinkedText text={comment.body} />
         </View>
         <Row gap="lg" style={styles.footer}>
           <ElapsedTime since={comment.createdAt} />

@@ -13,6 +13,7 @@ import { Touchable } from '@ui/shared/components/Touchable';
 import { useApiMutation } from '@ui/shared/hooks/useApiMutation';
 import { useCurrentUser } from '@ui/shared/hooks/useCurrentUser';
 import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
+import { LinkedText } from '@ui/shared/links/LinkedText';
 import { AttachmentList } from '@ui/shared/media/AttachmentList';
 import { createThemedStyles, radii, spacing } from '@ui/shared/theme';
 import type { ReactNode } from 'react';
@@ -55,7 +56,7 @@ export function PostCard({ post, canReact, onOpenMenu, children }: PostCardProps
           onPress={onOpenMenu}
         />
       </Row>
-      {post.body !== '' && <AppText selectable>{post.body}</AppText>}
+      {post.body !== '' && <LinkedText text={post.body} isSelectable />}
       {post.attachments.length > 0 && (
         <View style={styles.attachments}>
           <AttachmentList attachments={post.attachments} />

@@ -51,6 +51,7 @@ export const chat = {
   messageActions: {
     title: 'Message',
     hint: 'Long-press for options',
+    openLink: 'Open {{link}}',
     reply: 'Reply',
     react: 'Give it a ball',
     removeReaction: 'Take back your ball',
