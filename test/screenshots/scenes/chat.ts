@@ -59,6 +59,30 @@ export const scenes = {
       buffer: Buffer.from('%PDF-1.4\n'),
     });
   },
+  async links(page) {
+    await page.route(/\/messages\?/, async route => {
+      const json = await (await route.fetch()).json();
+      json.items[0].body =
+        'Parking: https://maps.example.com/place/Alder+Creek+Turf/@45.52,-122.67';
+      json.items[2].body = 'House rules are at www.example.com/rules.';
+      await route.fulfill({ json });
+    });
+    await openMatchChat(page);
+  },
+  async notSent(page) {
+    await openMatchChat(page);
+    await page.evaluate(() => {
+      const { realtime } = window.previewApp.services;
+      realtime.sendRequest = () => Promise.reject(new Error('Injected failure'));
+    });
+    await fillField(page, 'Write a message', 'Running ten minutes late, start without me');
+    await pressButton(page, 'Send');
+    await waitForText(page, 'Not sent');
+  },
+  async discardConfirmation(page) {
+    await scenes.notSent(page);
+    await pressButton(page, 'Discard');
+  },
   async photoViewer(page) {
     await openMatchChat(page);
     await pressButton(page, 'Open photo 1 of 1');
