@@ -5,14 +5,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { MessageDraft } from '../hooks/useOutgoingMessages';
+import type { MessageSubmission } from '../hooks/useOutgoingMessages';
 import { getPreviewText } from '../messagePreview';
 import { MessageBody } from './MessageBody';
 
 const ATTACHMENT_BUBBLE_WIDTH = 248;
 
 interface MessageBubbleProps {
-  content: MessageDraft;
+  content: MessageSubmission;
   isOwn: boolean;
   onLongPress?: () => void;
 }

@@ -32,12 +32,12 @@ export function MessageComposer({
   const [isAttachSheetOpen, setIsAttachSheetOpen] = useState(false);
   const uploads = useUploads();
   const { camera, library, pdf } = useFilePicker(uploads.remainingCount, uploads.addFile);
-  const { sendDraft } = useOutgoingActions(conversationId);
+  const { sendSubmission } = useOutgoingActions(conversationId);
   const body = text.trim();
   const canAttach = isOnline && uploads.remainingCount > 0;
 
   function sendMessage(): void {
-    sendDraft({
+    sendSubmission({
       clientMessageId: generateUuid(),
       body,
       attachments: uploads.attachments,

@@ -56,7 +56,7 @@ export function MessageList({
   const rows = buildMessageRows(displayedMessages, toDeviceDate).slice(query.hasNextPage ? 1 : 0);
   const items = [...rows, ...outgoingMessages];
 
-  const lastOutgoingId = outgoingMessages.at(-1)?.draft.clientMessageId;
+  const lastOutgoingId = outgoingMessages.at(-1)?.submission.clientMessageId;
   useEffect(() => {
     if (lastOutgoingId) {
       listRef.current?.scrollToEnd();
@@ -86,8 +86,10 @@ export function MessageList({
         ref={listRef}
         testID="message-list"
         data={items}
-        keyExtractor={item => ('draft' in item ? item.draft.clientMessageId : item.message.id)}
-        getItemType={item => ('draft' in item ? 'outgoing' : 'message')}
+        keyExtractor={item =>
+          'submission' in item ? item.submission.clientMessageId : item.message.id
+        }
+        getItemType={item => ('submission' in item ? 'outgoing' : 'message')}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
@@ -102,7 +104,7 @@ export function MessageList({
           </View>
         }
         renderItem={({ item }) =>
-          'draft' in item ? (
+          'submission' in item ? (
             <OutgoingMessageItem conversationId={conversation.id} message={item} />
           ) : (
             <MessageItem row={item} conversation={conversation} onLongPress={onLongPress} />

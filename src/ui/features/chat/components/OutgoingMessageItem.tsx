@@ -19,12 +19,12 @@ interface OutgoingMessageItemProps {
 
 export function OutgoingMessageItem({
   conversationId,
-  message: { draft, isSending, error },
+  message: { submission, isSending, error },
 }: OutgoingMessageItemProps): ReactNode {
   const { t } = useTranslation();
   const askConfirmation = useConfirm();
   const copyText = useCopyText();
-  const { sendDraft, discardDraft } = useOutgoingActions(conversationId);
+  const { sendSubmission, discardSubmission } = useOutgoingActions(conversationId);
 
   function confirmDiscard(): void {
     askConfirmation({
@@ -32,13 +32,13 @@ export function OutgoingMessageItem({
       message: t('chat.discardMessage'),
       confirmLabel: t('chat.discard'),
       isDestructive: true,
-      onConfirm: () => discardDraft(draft),
+      onConfirm: () => discardSubmission(submission),
     });
   }
 
   return (
     <Column style={styles.message}>
-      <MessageBubble content={draft} isOwn />
+      <MessageBubble content={submission} isOwn />
       {isSending ? (
         <AppText variant="caption" color="textSecondary" style={styles.status}>
           {t('chat.sending')}
@@ -50,12 +50,12 @@ export function OutgoingMessageItem({
           </AppText>
           <Row gap="xxs" wraps style={styles.actions}>
             <Button variant="text" isCompact label={t('chat.discard')} onPress={confirmDiscard} />
-            {draft.body !== '' && (
+            {submission.body !== '' && (
               <Button
                 variant="text"
                 isCompact
                 label={t('chat.copy')}
-                onPress={() => copyText(draft.body)}
+                onPress={() => copyText(submission.body)}
               />
             )}
             <Button
@@ -64,7 +64,7 @@ export function OutgoingMessageItem({
               icon="refresh"
               label={t('common.retry')}
               requiresNetwork
-              onPress={() => sendDraft(draft)}
+              onPress={() => sendSubmission(submission)}
             />
           </Row>
         </>

@@ -6,79 +6,85 @@ import { useServices } from '@ui/shared/context/ServicesContext';
 import { useStoredValue, type StoredValue } from '@ui/shared/hooks/useStoredValue';
 import { useEffect } from 'react';
 
-export type MessageDraft = Pick<
+export type MessageSubmission = Pick<
   Message,
   'clientMessageId' | 'body' | 'attachments' | 'replyToId' | 'replyTo'
 >;
 
 export interface OutgoingMessage {
-  draft: MessageDraft;
+  submission: MessageSubmission;
   isSending: boolean;
   /** The failure of the last attempt. It is not kept across a restart. */
   error: Error | null;
 }
 
 interface OutgoingActions {
-  /** Sending a draft again keeps its clientMessageId, so the server stores it once. */
-  sendDraft: (draft: MessageDraft) => void;
-  discardDraft: (draft: MessageDraft) => void;
+  /** Sending a submission again keeps its clientMessageId, so the server stores it once. */
+  sendSubmission: (submission: MessageSubmission) => void;
+  discardSubmission: (submission: MessageSubmission) => void;
 }
 
-const NO_DRAFTS: MessageDraft[] = [];
+const NO_SUBMISSIONS: MessageSubmission[] = [];
 
 function getMutationKey(conversationId: string): string[] {
   return ['sendMessage', conversationId];
 }
 
-function excludeDrafts(drafts: MessageDraft[], excluded: MessageDraft[]): MessageDraft[] {
-  return drafts.filter(draft =>
-    excluded.every(({ clientMessageId }) => clientMessageId !== draft.clientMessageId),
+function excludeSubmissions(
+  submissions: MessageSubmission[],
+  excluded: MessageSubmission[],
+): MessageSubmission[] {
+  return submissions.filter(submission =>
+    excluded.every(({ clientMessageId }) => clientMessageId !== submission.clientMessageId),
   );
 }
 
-function useStoredDrafts(conversationId: string): StoredValue<MessageDraft[]> {
-  return useStoredValue(`outgoingMessages:${conversationId}`, NO_DRAFTS);
+function useStoredSubmissions(conversationId: string): StoredValue<MessageSubmission[]> {
+  return useStoredValue(`outgoingMessages:${conversationId}`, NO_SUBMISSIONS);
 }
 
 /** Messages that are being sent or have failed. They survive a restart, and are never resent automatically. */
 export function useOutgoingMessages(conversationId: string, history: Message[]): OutgoingMessage[] {
-  const { value: storedDrafts, updateValue } = useStoredDrafts(conversationId);
+  const { value: storedSubmissions, updateValue } = useStoredSubmissions(conversationId);
   const attempts = useMutationState({
     filters: { mutationKey: getMutationKey(conversationId) },
     select: ({ state }): OutgoingMessage => ({
-      draft: state.variables as MessageDraft,
+      submission: state.variables as MessageSubmission,
       isSending: state.status !== 'error',
       error: state.error,
     }),
   });
 
   // A message whose response was lost counts as failed until it appears in the history.
-  const drafts = excludeDrafts(storedDrafts, history);
-  const hasDeliveredDrafts = drafts.length < storedDrafts.length;
+  const submissions = excludeSubmissions(storedSubmissions, history);
+  const hasDeliveredSubmissions = submissions.length < storedSubmissions.length;
   useEffect(() => {
-    if (hasDeliveredDrafts) {
-      updateValue(current => excludeDrafts(current, history));
+    if (hasDeliveredSubmissions) {
+      updateValue(current => excludeSubmissions(current, history));
     }
-  }, [hasDeliveredDrafts, history, updateValue]);
+  }, [hasDeliveredSubmissions, history, updateValue]);
 
-  const lastAttempts = new Map(attempts.map(attempt => [attempt.draft.clientMessageId, attempt]));
-  return drafts.map(
-    draft => lastAttempts.get(draft.clientMessageId) ?? { draft, isSending: false, error: null },
+  const lastAttempts = new Map(
+    attempts.map(attempt => [attempt.submission.clientMessageId, attempt]),
+  );
+  return submissions.map(
+    submission =>
+      lastAttempts.get(submission.clientMessageId) ?? { submission, isSending: false, error: null },
   );
 }
 
 export function useOutgoingActions(conversationId: string): OutgoingActions {
   const { realtime } = useServices();
   const queryClient = useQueryClient();
-  const { updateValue } = useStoredDrafts(conversationId);
+  const { updateValue } = useStoredSubmissions(conversationId);
 
-  function discardDraft(draft: MessageDraft): void {
-    updateValue(current => excludeDrafts(current, [draft]));
+  function discardSubmission(submission: MessageSubmission): void {
+    updateValue(current => excludeSubmissions(current, [submission]));
   }
 
   const sendMutation = useMutation({
     mutationKey: getMutationKey(conversationId),
-    mutationFn: ({ clientMessageId, body, replyToId, attachments }: MessageDraft) =>
+    mutationFn: ({ clientMessageId, body, replyToId, attachments }: MessageSubmission) =>
       sendMessage(realtime, {
         conversationId,
         clientMessageId,
@@ -86,12 +92,13 @@ export function useOutgoingActions(conversationId: string): OutgoingActions {
         replyToId,
         attachmentIds: attachments.map(attachment => attachment.id),
       }),
-    onMutate: draft => updateValue(current => [...excludeDrafts(current, [draft]), draft]),
-    async onSuccess(message, draft) {
+    onMutate: submission =>
+      updateValue(current => [...excludeSubmissions(current, [submission]), submission]),
+    async onSuccess(message, submission) {
       await addMessageToCache(queryClient, message);
-      discardDraft(draft);
+      discardSubmission(submission);
     },
   });
 
-  return { sendDraft: sendMutation.mutate, discardDraft };
+  return { sendSubmission: sendMutation.mutate, discardSubmission };
 }
