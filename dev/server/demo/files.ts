@@ -40,12 +40,12 @@ export async function uploadDemoPhoto(
   ownerId: string,
 ): Promise<Attachment> {
   const content = await sharp(Buffer.from(PITCH_AT_DUSK_SVG.trim())).jpeg().toBuffer();
-  return storeUpload(context, ownerId, { fileName: 'pitch.jpg', content });
+  return storeUpload(context, ownerId, { fileName: 'pitch.jpg', readContent: () => content });
 }
 
 export function uploadDemoPdf(context: ServiceContext, ownerId: string): Promise<Attachment> {
   return storeUpload(context, ownerId, {
     fileName: 'Parking and gates.pdf',
-    content: Buffer.from(PARKING_PDF),
+    readContent: () => Buffer.from(PARKING_PDF),
   });
 }

@@ -131,7 +131,7 @@ async function createCommunitySamples(
   });
   const { id: uploadId } = await storeUpload(context, ownerId, {
     fileName: 'photo.jpg',
-    content: SAMPLE_PHOTO,
+    readContent: () => SAMPLE_PHOTO,
   });
   const [, signature = ''] = (await createSignedLink(context, ownerId, uploadId)).url.split('=');
   const { id: groupId } = await createGroup(context, ownerId, {

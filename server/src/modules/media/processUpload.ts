@@ -1,6 +1,5 @@
 import { MAX_IMAGE_MEGAPIXELS, MAX_PHOTO_DIMENSION } from '@sidefoot/api-contract';
 import { fileTypeFromBuffer } from 'file-type';
-import createConcurrencyLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 
 import { ApiError } from '../../http/ApiError';
@@ -10,9 +9,6 @@ const MAX_PIXEL_COUNT = MAX_IMAGE_MEGAPIXELS * 1_000_000;
 const THUMBNAIL_DIMENSION = 640;
 const HEIC_MIME_TYPES = ['image/heic', 'image/heif'];
 const IMAGE_MIME_TYPES = ['image/jpeg', 'image/png', 'image/apng', ...HEIC_MIME_TYPES];
-
-/** A decoded image takes up to 200 MB. */
-const runWithImageLimit = createConcurrencyLimit(2);
 
 // Each upload is processed once, so the operation cache would only hold memory.
 sharp.cache(false);
@@ -72,7 +68,7 @@ export async function processUpload(content: Buffer): Promise<ProcessedUpload> {
     throw new ApiError('unsupported_file_type', { mime, sizeBytes: content.length });
   }
   try {
-    return await runWithImageLimit(() => processImage(content, mime));
+    return await processImage(content, mime);
   } catch (error) {
     throw error instanceof ApiError
       ? error

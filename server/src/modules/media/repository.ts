@@ -2,6 +2,7 @@ import { sql, type Expression, type Insertable, type RawBuilder, type Selectable
 
 import type { DatabaseContext } from '../../context';
 import type { AttachmentParentType, Attachments } from '../../database/schema';
+import type { IdempotencyKey } from '../../http/idempotency';
 
 export type AttachmentRow = Selectable<Attachments>;
 export type AttachmentSummaryRow = Pick<
@@ -35,6 +36,18 @@ export function findAttachment(
     .selectAll()
     .where('id', '=', attachmentId)
     .executeTakeFirst();
+}
+
+export async function findAttachmentIdByKey(
+  { database }: DatabaseContext,
+  idempotencyKey: IdempotencyKey,
+): Promise<string | undefined> {
+  const row = await database
+    .selectFrom('idempotencyKeys')
+    .select('resourceId')
+    .where(eb => eb.and({ ...idempotencyKey }))
+    .executeTakeFirst();
+  return row?.resourceId ?? undefined;
 }
 
 export async function countUnattachedUploads(

@@ -1,23 +1,33 @@
 import path from 'node:path';
 
 import type { Attachment } from '@sidefoot/api-contract';
+import createConcurrencyLimit from 'p-limit';
 
 import { removeMediaFiles, writeMediaFile } from '../../adapters/mediaStorage';
-import type { ServiceContext } from '../../context';
+import type { DatabaseContext, ServiceContext } from '../../context';
 import { runTransaction } from '../../database/transaction';
 import { ApiError } from '../../http/ApiError';
 import { createResourceOnce, type IdempotencyKey } from '../../http/idempotency';
 import { lockActiveUser } from '../users/service';
 import { processUpload, type ProcessedUpload } from './processUpload';
-import { countUnattachedUploads, findAttachment, insertAttachment } from './repository';
+import {
+  countUnattachedUploads,
+  findAttachment,
+  findAttachmentIdByKey,
+  insertAttachment,
+} from './repository';
 import { toAttachment } from './service';
 
 const MAX_BASE_NAME_LENGTH = 100;
 const MAX_UNATTACHED_UPLOADS = 100;
 
-export interface Upload {
+/** An upload takes up to 10 MB of memory once it is read, and 200 MB once it is decoded. */
+const runWithUploadLimit = createConcurrencyLimit(2);
+
+interface Upload {
   fileName: string;
-  content: Buffer;
+  /** Called when the upload leaves the queue, so that a waiting upload holds no memory. */
+  readContent: () => Buffer | Promise<Buffer>;
 }
 
 /** Drops directories and control characters, and gives the name the extension of the real type. */
@@ -44,26 +54,31 @@ async function writeFiles(
   }
 }
 
-export async function storeUpload(
+async function assertUploadQuota(context: DatabaseContext, ownerId: string): Promise<void> {
+  if ((await countUnattachedUploads(context, ownerId)) >= MAX_UNATTACHED_UPLOADS) {
+    throw new ApiError(
+      'rate_limited',
+      { maxUnattachedUploads: MAX_UNATTACHED_UPLOADS },
+      { userMessage: 'You’ve uploaded too many files without sending them. Try again tomorrow.' },
+    );
+  }
+}
+
+/** Returns the attachment's id. */
+async function createAttachment(
   context: ServiceContext,
   ownerId: string,
   upload: Upload,
-  idempotencyKey?: IdempotencyKey,
-): Promise<Attachment> {
-  const processed = await processUpload(upload.content);
+  idempotencyKey: IdempotencyKey | undefined,
+): Promise<string> {
+  // This check only saves the processing. The one under the user's lock enforces the quota.
+  await assertUploadQuota(context, ownerId);
+  const processed = await processUpload(await upload.readContent());
 
-  const attachmentId = await runTransaction(context, transaction =>
+  return runTransaction(context, transaction =>
     createResourceOnce(transaction, idempotencyKey, async () => {
       await lockActiveUser(transaction, ownerId);
-      if ((await countUnattachedUploads(transaction, ownerId)) >= MAX_UNATTACHED_UPLOADS) {
-        throw new ApiError(
-          'rate_limited',
-          { maxUnattachedUploads: MAX_UNATTACHED_UPLOADS },
-          {
-            userMessage: 'You’ve uploaded too many files without sending them. Try again tomorrow.',
-          },
-        );
-      }
+      await assertUploadQuota(transaction, ownerId);
       const { id } = await insertAttachment(transaction, {
         ownerId,
         mime: processed.mime,
@@ -77,6 +92,18 @@ export async function storeUpload(
       return id;
     }),
   );
+}
+
+export async function storeUpload(
+  context: ServiceContext,
+  ownerId: string,
+  upload: Upload,
+  idempotencyKey?: IdempotencyKey,
+): Promise<Attachment> {
+  const storedId = idempotencyKey && (await findAttachmentIdByKey(context, idempotencyKey));
+  const attachmentId =
+    storedId ??
+    (await runWithUploadLimit(() => createAttachment(context, ownerId, upload, idempotencyKey)));
 
   const attachment = await findAttachment(context, attachmentId);
   if (!attachment) {
