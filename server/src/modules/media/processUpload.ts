@@ -1,9 +1,10 @@
 import { MAX_IMAGE_MEGAPIXELS, MAX_PHOTO_DIMENSION } from '@sidefoot/api-contract';
 import { fileTypeFromBuffer } from 'file-type';
+import type { Logger } from 'pino';
 import sharp, { type Sharp } from 'sharp';
 
 import { ApiError } from '../../http/ApiError';
-import { decodeHeic } from './decodeHeic';
+import { decodeHeic, HeicTimeoutError, HeicWorkerError } from './decodeHeic';
 
 const MAX_PIXEL_COUNT = MAX_IMAGE_MEGAPIXELS * 1_000_000;
 const THUMBNAIL_DIMENSION = 640;
@@ -58,8 +59,24 @@ async function processImage(content: Buffer, mime: string): Promise<ProcessedUpl
   };
 }
 
+function createDecodeError(cause: unknown, mime: string): ApiError {
+  // A file alone can cause the timeout, so it is not a 5xx.
+  if (cause instanceof HeicTimeoutError) {
+    return new ApiError(
+      'image_too_large',
+      { mime, reason: cause.message },
+      { userMessage: 'This photo took too long to process. Try again, or choose a smaller one.' },
+    );
+  }
+  return new ApiError(
+    'unsupported_file_type',
+    { mime, reason: 'image cannot be decoded' },
+    { userMessage: 'This photo is damaged and can’t be opened. Choose another one.' },
+  );
+}
+
 /** The type comes from the content: file names and the pickers' labels are often wrong. */
-export async function processUpload(content: Buffer): Promise<ProcessedUpload> {
+export async function processUpload(content: Buffer, logger: Logger): Promise<ProcessedUpload> {
   const mime = (await fileTypeFromBuffer(content))?.mime ?? 'unknown';
   if (mime === 'application/pdf') {
     return { mime, extension: 'pdf', content };
@@ -69,13 +86,11 @@ export async function processUpload(content: Buffer): Promise<ProcessedUpload> {
   }
   try {
     return await processImage(content, mime);
-  } catch (error) {
-    throw error instanceof ApiError
-      ? error
-      : new ApiError(
-          'unsupported_file_type',
-          { mime, reason: 'image cannot be decoded' },
-          { userMessage: 'This photo is damaged and can’t be opened. Choose another one.' },
-        );
+  } catch (err) {
+    if (err instanceof ApiError || err instanceof HeicWorkerError) {
+      throw err;
+    }
+    logger.warn({ err, mime, sizeBytes: content.length }, 'Image decoding failed');
+    throw createDecodeError(err, mime);
   }
 }

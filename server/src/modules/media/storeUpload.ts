@@ -73,7 +73,7 @@ async function createAttachment(
 ): Promise<string> {
   // This check only saves the processing. The one under the user's lock enforces the quota.
   await assertUploadQuota(context, ownerId);
-  const processed = await processUpload(await upload.readContent());
+  const processed = await processUpload(await upload.readContent(), context.logger);
 
   return runTransaction(context, transaction =>
     createResourceOnce(transaction, idempotencyKey, async () => {

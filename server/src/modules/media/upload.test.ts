@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import sharp from 'sharp';
-import { expect, it } from 'vitest';
+import { afterEach, expect, it, vi } from 'vitest';
 
 import {
   context,
@@ -21,6 +21,7 @@ import { deleteUnattachedUploads } from './jobs';
 const MEGABYTE = 1024 * 1024;
 
 setUpTestServer();
+afterEach(() => vi.restoreAllMocks());
 
 async function uploadFile(content: Buffer, fileName = 'photo.jpg') {
   const user = await createTestUser();
@@ -92,6 +93,32 @@ it('does not decode a HEIC photo that exceeds the pixel limit', async () => {
   expect(await decodeHeic(await readFile('test/files/rotated.heic'), 64 * 128 - 1)).toMatchObject({
     pixels: null,
   });
+});
+
+it('logs why a HEIC photo cannot be decoded', async () => {
+  const logWarning = vi.spyOn(context.logger, 'warn');
+
+  await uploadFile((await readFile('test/files/rotated.heic')).subarray(0, 200));
+
+  expect(logWarning.mock.lastCall[0].err.message).toContain('HEIF image not found');
+});
+
+it('returns 413 when decoding a HEIC photo times out', async () => {
+  // The first timeout is that of receiving the request.
+  vi.spyOn(AbortSignal, 'timeout')
+    .mockReturnValueOnce(new AbortController().signal)
+    .mockReturnValueOnce(AbortSignal.abort());
+
+  expect(await uploadFile(await readFile('test/files/rotated.heic'))).toMatchObject({
+    status: 413,
+    body: { error: { userMessage: expect.stringContaining('took too long') } },
+  });
+});
+
+it('returns 500 when the HEIC worker fails', async () => {
+  process.once('worker', worker => worker.emit('error', new Error('ERR_WORKER_INIT_FAILED')));
+
+  expect((await uploadFile(await readFile('test/files/rotated.heic'))).status).toBe(500);
 });
 
 it('takes the type and the extension from the content, not from the name', async () => {
