@@ -9,9 +9,15 @@ export interface PickedFile {
   formDataPart: Blob | { uri: string; name: string; type: string };
 }
 
+export interface PickResult {
+  files: PickedFile[];
+  /** Chosen files that are damaged or could not be downloaded from their provider. */
+  unreadableCount: number;
+}
+
 export type MediaSource = 'camera' | 'library' | 'pdf';
 
 export interface MediaPicker {
-  /** Returns an empty list when the user cancels. Photos are compressed. The camera needs its permission first. */
-  pickFiles(source: MediaSource, maxFileCount: number): Promise<PickedFile[]>;
+  /** Returns no files when the user cancels. Photos are compressed. The camera needs its permission first. */
+  pickFiles(source: MediaSource, maxFileCount: number): Promise<PickResult>;
 }

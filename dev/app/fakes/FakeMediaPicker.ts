@@ -1,10 +1,10 @@
-import type { MediaPicker, PickedFile } from '@domain/MediaPicker';
+import type { MediaPicker, PickedFile, PickResult } from '@domain/MediaPicker';
 
 export class FakeMediaPicker implements MediaPicker {
   /** What the user picks next. Empty means that they cancel. */
   nextFiles: PickedFile[] = [];
 
-  pickFiles(): Promise<PickedFile[]> {
-    return Promise.resolve(this.nextFiles);
+  pickFiles(): Promise<PickResult> {
+    return Promise.resolve({ files: this.nextFiles, unreadableCount: 0 });
   }
 }

@@ -1,4 +1,4 @@
-import type { MediaPicker } from '@domain/MediaPicker';
+import type { MediaPicker, PickedFile } from '@domain/MediaPicker';
 
 /** Stands in for the camera and both pickers with the browser's file dialog. */
 export const browserMediaPicker: MediaPicker = {
@@ -13,12 +13,13 @@ export const browserMediaPicker: MediaPicker = {
       input.oncancel = resolve;
       input.click();
     });
-    return [...(input.files ?? [])].map(file => ({
+    const files = [...(input.files ?? [])].map((file): PickedFile => ({
       kind: source === 'pdf' ? 'pdf' : 'photo',
       name: file.name,
       sizeBytes: file.size,
       uri: URL.createObjectURL(file),
       formDataPart: file,
     }));
+    return { files, unreadableCount: 0 };
   },
 };

@@ -70,6 +70,8 @@ export const MAX_UPLOAD_MEGABYTES = 10;
 export const MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024;
 export const MAX_PHOTO_DIMENSION = 2048;
 export const MAX_IMAGE_MEGAPIXELS = 50;
+/** An attachment of any other type is a photo. */
+export const PDF_MIME_TYPE = 'application/pdf';
 
 // Groups
 export const GROUP_NAME_LENGTH: Range = { min: 3, max: 60 };

@@ -26,8 +26,12 @@ export function useFilePicker(
       showToast(t('media.cameraDenied'));
       return;
     }
+    const { files, unreadableCount } = await mediaPicker.pickFiles(source, maxFileCount);
+    if (unreadableCount > 0) {
+      showToast(t('media.unreadable', { count: unreadableCount }));
+    }
     // Older Android pickers ignore the limit.
-    for (const file of (await mediaPicker.pickFiles(source, maxFileCount)).slice(0, maxFileCount)) {
+    for (const file of files.slice(0, maxFileCount)) {
       if ((file.sizeBytes ?? 0) > MAX_UPLOAD_BYTES) {
         showToast(t('media.fileTooLarge', { name: file.name, max: MAX_UPLOAD_MEGABYTES }));
       } else {

@@ -4,6 +4,9 @@ export const media = {
   cameraDenied: 'Camera access is off. You can still choose a photo from your library.',
   cameraBlocked: 'Allow camera access in your phone’s settings',
   fileTooLarge: '{{name}} is too large. Files can be up to {{max}} MB.',
+  unreadable_one: 'A file couldn’t be opened. It may be damaged, or not downloaded to this phone.',
+  unreadable_other:
+    '{{count}} files couldn’t be opened. They may be damaged, or not downloaded to this phone.',
   uploading: 'Uploading',
   uploadReady: 'Ready',
   uploadFailed: 'Upload failed',
