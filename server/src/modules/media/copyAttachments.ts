@@ -1,3 +1,5 @@
+import { PDF_MIME_TYPE } from '@sidefoot/api-contract';
+
 import { copyMediaFile } from '../../adapters/mediaStorage';
 import type { TransactionContext } from '../../database/transaction';
 import { insertAttachment, lockUncopiedAttachments, type AttachmentParent } from './repository';
@@ -15,7 +17,7 @@ export async function copyAttachments(
   for (const { id: sourceId, ...fields } of sources) {
     const copy = await insertAttachment(transaction, { ...fields, ...parent, sourceId });
     await copyMediaFile(transaction.config, sourceId, copy.id, 'full');
-    if (copy.width !== null) {
+    if (copy.mime !== PDF_MIME_TYPE) {
       await copyMediaFile(transaction.config, sourceId, copy.id, 'thumbnail');
     }
   }

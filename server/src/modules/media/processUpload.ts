@@ -1,4 +1,4 @@
-import { MAX_IMAGE_MEGAPIXELS, MAX_PHOTO_DIMENSION } from '@sidefoot/api-contract';
+import { MAX_IMAGE_MEGAPIXELS, MAX_PHOTO_DIMENSION, PDF_MIME_TYPE } from '@sidefoot/api-contract';
 import { fileTypeFromBuffer } from 'file-type';
 import type { Logger } from 'pino';
 import sharp, { type Sharp } from 'sharp';
@@ -78,7 +78,7 @@ function createDecodeError(cause: unknown, mime: string): ApiError {
 /** The type comes from the content: file names and the pickers' labels are often wrong. */
 export async function processUpload(content: Buffer, logger: Logger): Promise<ProcessedUpload> {
   const mime = (await fileTypeFromBuffer(content))?.mime ?? 'unknown';
-  if (mime === 'application/pdf') {
+  if (mime === PDF_MIME_TYPE) {
     return { mime, extension: 'pdf', content };
   }
   if (!IMAGE_MIME_TYPES.includes(mime)) {

@@ -1,4 +1,4 @@
-import type { Attachment } from '@sidefoot/api-contract';
+import { PDF_MIME_TYPE, type Attachment } from '@sidefoot/api-contract';
 
 import { enqueueJob } from '../../database/jobQueue';
 import type { TransactionContext } from '../../database/transaction';
@@ -30,7 +30,7 @@ export function toAttachment({
   return {
     id,
     url,
-    thumbnailUrl: width === null ? null : `${url}/thumbnail`,
+    thumbnailUrl: mime === PDF_MIME_TYPE ? null : `${url}/thumbnail`,
     mime,
     sizeBytes,
     name,

@@ -1,4 +1,4 @@
-import type { User } from '@sidefoot/api-contract';
+import { PDF_MIME_TYPE, type User } from '@sidefoot/api-contract';
 
 import type { ServiceContext } from '../../context';
 import { runTransaction } from '../../database/transaction';
@@ -29,7 +29,7 @@ export async function setProfilePhoto(
       attachmentId === null ? [] : [attachmentId],
       parent,
     );
-    if (photo?.thumbnailUrl === null) {
+    if (photo?.mime === PDF_MIME_TYPE) {
       throw createFieldError(
         'attachmentId',
         `mime ${photo.mime} is not an image`,

@@ -1,6 +1,7 @@
 import { createDownloadUrl } from '@data/endpoints/media';
 import { useNavigation } from '@react-navigation/native';
 import type { Attachment } from '@sidefoot/api-contract';
+import { PDF_MIME_TYPE } from '@sidefoot/api-contract/constants';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -86,8 +87,8 @@ export function AttachmentList({ attachments, onLongPress }: AttachmentListProps
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
-  const photos = attachments.filter(attachment => attachment.thumbnailUrl !== null);
-  const pdfs = attachments.filter(attachment => attachment.thumbnailUrl === null);
+  const photos = attachments.filter(attachment => attachment.mime !== PDF_MIME_TYPE);
+  const pdfs = attachments.filter(attachment => attachment.mime === PDF_MIME_TYPE);
 
   return (
     <View style={styles.grid}>
