@@ -6,15 +6,13 @@ import { useServices } from '@ui/shared/context/ServicesContext';
 import { useIsForeground } from '@ui/shared/hooks/useIsForeground';
 import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
 import { usePermission } from '@ui/shared/hooks/usePermission';
-import { isRouteAtPath } from '@ui/shared/navigation/deepLinks';
 import { useEffect } from 'react';
 
-import { navigationRef } from './navigation/navigationRef';
+import { isPathOnScreen } from './navigation/navigationRef';
 
 /** Skips a message whose subject is on screen, because that screen updates live. */
 function showForegroundMessage({ errorReporter, push }: AppServices, message: PushMessage): void {
-  const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
-  if (!route || !isRouteAtPath(route, message.path)) {
+  if (!isPathOnScreen(message.path)) {
     push.showNotification(message).catch(errorReporter.reportError);
   }
 }

@@ -4,7 +4,7 @@ import { createDeepLinkAction, getDeepLinkPath, getWebLink } from '@ui/shared/na
 import { useEffect, useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 
-import { navigationRef } from './navigationRef';
+import { isPathOnScreen, navigationRef } from './navigationRef';
 
 type PendingUrlState = [pendingUrl: string | null, setPendingUrl: (url: string | null) => void];
 
@@ -48,7 +48,7 @@ export function useOpenPendingUrl(): void {
     }
     const path = getDeepLinkPath(pendingUrl, apiUrl);
     const action = path && createDeepLinkAction(path);
-    if (action) {
+    if (action && !isPathOnScreen(path)) {
       navigationRef.dispatch(action);
     }
     setPendingUrl(null);

@@ -1,6 +1,6 @@
 import {
-  CommonActions,
   getStateFromPath,
+  StackActions,
   type NavigationAction,
   type PathConfigMap,
 } from '@react-navigation/native';
@@ -42,7 +42,9 @@ function findRoute(path: string): LinkedRoute | undefined {
 /** Returns the action that opens a path such as /matches/<id>, or undefined for an unknown path. */
 export function createDeepLinkAction(path: string): NavigationAction | undefined {
   const route = findRoute(path);
-  return route && CommonActions.navigate(route.name, route.params);
+  // navigate would reuse a current screen of the same name and drop its unsent input. getId avoids
+  // that too, but it reorders screens, which breaks the native stack.
+  return route && StackActions.push(route.name, route.params);
 }
 
 export function isRouteAtPath({ name, params }: LinkedRoute, path: string): boolean {
