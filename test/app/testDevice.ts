@@ -42,3 +42,13 @@ export function createDeviceWithFile(kind: 'photo' | 'pdf', name: string, conten
   ];
   return device;
 }
+
+/** Keeps the next pick pending until the returned function is called. */
+export function suspendPick({ mediaPicker }: TestDevice) {
+  const result = mediaPicker.pickFiles();
+  let resolvePick;
+  jest
+    .spyOn(mediaPicker, 'pickFiles')
+    .mockReturnValueOnce(new Promise(resolve => (resolvePick = resolve)));
+  return async () => resolvePick(await result);
+}

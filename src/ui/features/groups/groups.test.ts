@@ -9,6 +9,7 @@ import {
   renderApp,
   server,
   setUpAppTests,
+  suspendPick,
   waitForSocket,
 } from '../../../../test/app';
 
@@ -49,6 +50,20 @@ it('shows a new post in the feed', async () => {
 
   expect(await screen.findByText('Game on Wednesday?')).toBeOnTheScreen();
 });
+
+it.each(['Post', 'Choose a PDF'])(
+  'disables %s while the photos of a post are being prepared',
+  async name => {
+    const { groupId, member } = await server.createTestGroup();
+    const { device } = await renderApp({ user: member });
+    suspendPick(device);
+    openScreen('NewPost', { groupId });
+
+    await pressButton('Choose from library');
+
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  },
+);
 
 it('stays in the group when the post form was closed before its response', async () => {
   const { groupId, member } = await server.createTestGroup();

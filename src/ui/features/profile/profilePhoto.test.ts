@@ -8,6 +8,7 @@ import {
   renderApp,
   server,
   setUpAppTests,
+  suspendPick,
 } from '../../../../test/app';
 
 setUpAppTests();
@@ -31,6 +32,17 @@ it('saves a photo as soon as it is picked', async () => {
   await screen.findByText('Change photo');
 
   expect(await fetchPhotoUrl(user)).toMatch(/^\/media\//);
+});
+
+it('shows that a picked photo is being prepared', async () => {
+  const { device } = await renderApp({ user: await server.createTestUser() });
+  suspendPick(device);
+  openScreen('EditProfile');
+  await pressButton('Add a photo');
+
+  await pressDialogButton('Choose from library');
+
+  expect(screen.getByRole('button', { name: 'Preparing…' })).toBeBusy();
 });
 
 it('removes the photo', async () => {

@@ -13,6 +13,7 @@ interface FormScreenProps {
   /** Shown above the submit button. */
   submitHint?: string;
   isDestructive?: boolean;
+  isSubmitDisabled?: boolean;
   isSubmitting: boolean;
   onSubmit: () => Promise<void> | void;
   children: ReactNode;
@@ -23,6 +24,7 @@ export function FormScreen({
   submitLabel,
   submitHint,
   isDestructive,
+  isSubmitDisabled,
   isSubmitting,
   onSubmit,
   children,
@@ -67,6 +69,7 @@ export function FormScreen({
           label={submitLabel}
           variant={isDestructive ? 'danger' : 'primary'}
           isLoading={isSubmitting}
+          isDisabled={isSubmitDisabled}
           requiresNetwork
           onPress={submitForm}
         />

@@ -1,11 +1,29 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../components/ConfirmProvider';
 
+interface DiscardText {
+  title: string;
+  message: string;
+}
+
+/** Closes screens without confirmation, for when their input can no longer be used. */
+export function createForcedPopAction(screenCount: number): NavigationAction & { isForced: true } {
+  return { ...StackActions.pop(screenCount), isForced: true };
+}
+
 /** Asks before the user leaves a screen with unsaved input. After a save, navigate through the returned function. */
-export function useDiscardGuard(hasUnsavedInput: boolean): (navigate: () => void) => void {
+export function useDiscardGuard(
+  hasUnsavedInput: boolean,
+  text?: DiscardText,
+): (navigate: () => void) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const askConfirmation = useConfirm();
@@ -13,13 +31,13 @@ export function useDiscardGuard(hasUnsavedInput: boolean): (navigate: () => void
 
   usePreventRemove(hasUnsavedInput, ({ data }) => {
     const leaveScreen = (): void => navigation.dispatch(data.action);
-    if (isLeavingAllowed.current) {
+    if (isLeavingAllowed.current || 'isForced' in data.action) {
       leaveScreen();
       return;
     }
     askConfirmation({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
+      title: text?.title ?? t('common.discard.title'),
+      message: text?.message ?? t('common.discard.message'),
       confirmLabel: t('common.discard.confirm'),
       cancelLabel: t('common.discard.cancel'),
       isDestructive: true,

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Image, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
 import { Column, Row } from '../components/Stack';
-import { createThemedStyles, radii, sizes, spacing } from '../theme';
+import { createThemedStyles, radii, sizes, spacing, useTheme } from '../theme';
 import type { Upload, Uploads } from './useUploads';
 
 const LABEL_WIDTH = 96;
@@ -44,12 +44,31 @@ function UploadStatus({ upload }: { upload: Upload }): ReactNode {
   );
 }
 
-export function UploadList({ uploads }: { uploads: Uploads }): ReactNode {
+function PreparingStatus({ onCancel }: { onCancel: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <Row style={styles.item}>
+      <View style={styles.preview}>
+        <ActivityIndicator color={colors.primary} />
+      </View>
+      <AppText variant="label" isFlexible>
+        {t('media.preparing')}
+      </AppText>
+      <IconButton
+        icon="close"
+        color="textSecondary"
+        label={t('media.cancelPreparing')}
+        onPress={onCancel}
+      />
+    </Row>
+  );
+}
+
+function UploadCards({ uploads }: { uploads: Uploads }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  if (uploads.items.length === 0) {
-    return null;
-  }
   return (
     <ScrollView
       horizontal
@@ -89,6 +108,15 @@ export function UploadList({ uploads }: { uploads: Uploads }): ReactNode {
         </Row>
       ))}
     </ScrollView>
+  );
+}
+
+export function UploadList({ uploads }: { uploads: Uploads }): ReactNode {
+  return (
+    <>
+      {uploads.items.length > 0 && <UploadCards uploads={uploads} />}
+      {uploads.picker.isPreparing && <PreparingStatus onCancel={uploads.picker.cancelPick} />}
+    </>
   );
 }
 

@@ -1,13 +1,14 @@
+import { ApiError, NetworkError } from '@data/api/errors';
 import { uploadFile } from '@data/endpoints/media';
 import type { PickedFile } from '@domain/MediaPicker';
 import type { Attachment } from '@sidefoot/api-contract';
 import { MAX_ATTACHMENTS } from '@sidefoot/api-contract/constants';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 
-import { NetworkError } from '@data/api/errors';
 import { useServices } from '../context/ServicesContext';
 import { useShowError } from '../hooks/useShowError';
+import { useFilePicker, type FilePicker } from './useFilePicker';
 
 export interface Upload {
   id: string;
@@ -22,13 +23,22 @@ export interface Upload {
 export interface Uploads {
   items: Upload[];
   attachments: Attachment[];
-  /** False while an upload is running or has failed. */
+  picker: FilePicker;
+  canAttach: boolean;
+  /** True when leaving the screen would lose a picked file. */
+  hasFiles: boolean;
+  /** False while a file is being prepared, or an upload is running or has failed. */
   isComplete: boolean;
-  remainingCount: number;
-  addFile: (file: PickedFile) => void;
   retryUpload: (upload: Upload) => Promise<void>;
   removeUpload: (upload: Upload) => void;
   clearUploads: () => void;
+}
+
+function isRetryable(error: unknown): boolean {
+  if (error instanceof ApiError && error.status !== null) {
+    return error.status === 429 || error.status >= 500;
+  }
+  return error instanceof NetworkError;
 }
 
 /** The attachments of a message or a post that is being written. Each uploads as soon as it is picked. */
@@ -37,6 +47,7 @@ export function useUploads(): Uploads {
   const showError = useShowError();
   const [items, setItems] = useState<Upload[]>([]);
   const attachments = items.flatMap(item => item.attachment ?? []);
+  const remainingCount = MAX_ATTACHMENTS - items.length;
 
   function removeUpload({ id, controller }: Upload): void {
     controller.abort();
@@ -63,7 +74,7 @@ export function useUploads(): Uploads {
         return;
       }
       showError(error);
-      if (error instanceof NetworkError) {
+      if (isRetryable(error)) {
         updateUpload({ hasFailed: true });
       } else {
         removeUpload(upload);
@@ -83,12 +94,21 @@ export function useUploads(): Uploads {
     void runUpload(upload);
   }
 
+  const picker = useFilePicker(remainingCount, addFile);
+
+  const abortPendingWork = useEffectEvent(() => {
+    picker.cancelPick();
+    items.forEach(item => item.controller.abort());
+  });
+  useEffect(() => () => abortPendingWork(), []);
+
   return {
     items,
     attachments,
-    isComplete: attachments.length === items.length,
-    remainingCount: MAX_ATTACHMENTS - items.length,
-    addFile,
+    picker,
+    canAttach: !picker.isPreparing && remainingCount > 0,
+    hasFiles: picker.isPreparing || items.length > 0,
+    isComplete: !picker.isPreparing && attachments.length === items.length,
     retryUpload: runUpload,
     removeUpload,
     clearUploads: () => setItems([]),

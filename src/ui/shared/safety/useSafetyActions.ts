@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { SheetAction } from '../components/ActionSheet';
 import { useAccount } from '../context/AccountContext';
+import { createForcedPopAction } from '../forms/useDiscardGuard';
 import { useIsOnline } from '../hooks/useIsOnline';
 import type { SafetySubject } from '../navigation/routes';
 import { useBlockActions } from './useBlockActions';
@@ -18,7 +19,7 @@ export function useSafetyActions(): (subject: SafetySubject) => SheetAction[] {
   function closeScreen(): void {
     // The user may have left while the request was running.
     if (navigation.isFocused()) {
-      navigation.goBack();
+      navigation.dispatch(createForcedPopAction(1));
     }
   }
 

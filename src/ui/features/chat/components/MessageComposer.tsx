@@ -4,9 +4,9 @@ import { ActionSheet } from '@ui/shared/components/ActionSheet';
 import { IconButton } from '@ui/shared/components/IconButton';
 import { Composer } from '@ui/shared/composer/Composer';
 import { useDraftText } from '@ui/shared/composer/useDraftText';
+import { useDiscardGuard } from '@ui/shared/forms/useDiscardGuard';
 import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
 import { UploadList } from '@ui/shared/media/UploadList';
-import { useFilePicker } from '@ui/shared/media/useFilePicker';
 import { useUploads } from '@ui/shared/media/useUploads';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,10 +31,15 @@ export function MessageComposer({
   const [text, setText] = useDraftText(conversationId);
   const [isAttachSheetOpen, setIsAttachSheetOpen] = useState(false);
   const uploads = useUploads();
-  const { camera, library, pdf } = useFilePicker(uploads.remainingCount, uploads.addFile);
   const { sendSubmission } = useOutgoingActions(conversationId);
+  const { camera, library, pdf } = uploads.picker.actions;
   const body = text.trim();
-  const canAttach = isOnline && uploads.remainingCount > 0;
+  const canAttach = isOnline && uploads.canAttach;
+  // The text needs no guard: it is kept as a draft.
+  useDiscardGuard(uploads.hasFiles, {
+    title: t('media.discard.title'),
+    message: t('media.discard.message'),
+  });
 
   function sendMessage(): void {
     sendSubmission({

@@ -4,7 +4,6 @@ import { POST_BODY_LENGTH } from '@sidefoot/api-contract/constants';
 import { useQueryClient } from '@tanstack/react-query';
 import { CardGroup } from '@ui/shared/components/Card';
 import { ListRow } from '@ui/shared/components/ListRow';
-import { useShowToast } from '@ui/shared/components/ToastProvider';
 import { useServices } from '@ui/shared/context/ServicesContext';
 import { FormScreen } from '@ui/shared/forms/FormScreen';
 import { createLengthRule } from '@ui/shared/forms/lengthRule';
@@ -13,7 +12,6 @@ import { useDiscardGuard } from '@ui/shared/forms/useDiscardGuard';
 import { useFormSubmit } from '@ui/shared/forms/useFormSubmit';
 import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
 import { UploadList } from '@ui/shared/media/UploadList';
-import { useFilePicker } from '@ui/shared/media/useFilePicker';
 import { useUploads } from '@ui/shared/media/useUploads';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
 import { useState, type ReactNode } from 'react';
@@ -26,18 +24,12 @@ export function NewPostScreen({ navigation, route }: ScreenProps<'NewPost'>): Re
   const { api } = useServices();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const showToast = useShowToast();
   const [idempotencyKey] = useState(() => generateUuid());
   const uploads = useUploads();
-  const sourceActions = Object.values(useFilePicker(uploads.remainingCount, uploads.addFile));
   const form = useForm({ defaultValues: { body: '' } });
-  const leaveAfterSave = useDiscardGuard(form.formState.isDirty || uploads.items.length > 0);
+  const leaveAfterSave = useDiscardGuard(form.formState.isDirty || uploads.hasFiles);
 
   const submitForm = useFormSubmit(form, async ({ body }) => {
-    if (!uploads.isComplete) {
-      showToast(t('groups.newPost.uploading'));
-      return;
-    }
     const attachmentIds = uploads.attachments.map(attachment => attachment.id);
     await createPost(api, route.params.groupId, { body, attachmentIds }, idempotencyKey);
     void queryClient.invalidateQueries({ queryKey: queryKeys.allGroups });
@@ -47,6 +39,8 @@ export function NewPostScreen({ navigation, route }: ScreenProps<'NewPost'>): Re
   return (
     <FormScreen
       submitLabel={t('groups.newPost.submit')}
+      submitHint={uploads.isComplete ? undefined : t('groups.newPost.uploading')}
+      isSubmitDisabled={!uploads.isComplete}
       isSubmitting={form.formState.isSubmitting}
       onSubmit={submitForm}
     >
@@ -61,11 +55,11 @@ export function NewPostScreen({ navigation, route }: ScreenProps<'NewPost'>): Re
       />
       <UploadList uploads={uploads} />
       <CardGroup>
-        {sourceActions.map(action => (
+        {Object.values(uploads.picker.actions).map(action => (
           <ListRow
             key={action.title}
             {...action}
-            isDisabled={action.isDisabled || !isOnline || uploads.remainingCount === 0}
+            isDisabled={action.isDisabled || !isOnline || !uploads.canAttach}
           />
         ))}
       </CardGroup>

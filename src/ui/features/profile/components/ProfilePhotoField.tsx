@@ -31,7 +31,9 @@ export function ProfilePhotoField({ displayName }: { displayName: string }): Rea
     onSuccess: user => queryClient.setQueryData(queryKeys.currentUser, user),
     onError: showError,
   });
-  const { camera, library } = useFilePicker(1, photoMutation.mutate);
+  const picker = useFilePicker(1, photoMutation.mutate);
+  const { camera, library } = picker.actions;
+  const actionLabel = t(photoUrl ? 'media.profilePhoto.change' : 'media.profilePhoto.add');
   const removeAction: SheetAction = {
     icon: 'delete-outline',
     title: t('media.profilePhoto.remove'),
@@ -46,8 +48,8 @@ export function ProfilePhotoField({ displayName }: { displayName: string }): Rea
         variant="secondary"
         isCompact
         icon="camera-outline"
-        label={t(photoUrl ? 'media.profilePhoto.change' : 'media.profilePhoto.add')}
-        isLoading={photoMutation.isPending}
+        label={picker.isPreparing ? t('media.profilePhoto.preparing') : actionLabel}
+        isLoading={picker.isPreparing || photoMutation.isPending}
         requiresNetwork
         onPress={() => setIsSheetOpen(true)}
       />

@@ -11,7 +11,7 @@ import { useServices } from '@ui/shared/context/ServicesContext';
 import { FormScreen } from '@ui/shared/forms/FormScreen';
 import { createLengthRule } from '@ui/shared/forms/lengthRule';
 import { TextField } from '@ui/shared/forms/TextField';
-import { useDiscardGuard } from '@ui/shared/forms/useDiscardGuard';
+import { createForcedPopAction, useDiscardGuard } from '@ui/shared/forms/useDiscardGuard';
 import { useFormSubmit } from '@ui/shared/forms/useFormSubmit';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
 import { useState, type ReactNode } from 'react';
@@ -46,7 +46,8 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
       );
     }
     showToast(t('reports.form.sent'));
-    leaveAfterSave(() => navigation.pop(blocksAuthor && closesScreenOnBlock ? 2 : 1));
+    const screenCount = blocksAuthor && closesScreenOnBlock ? 2 : 1;
+    leaveAfterSave(() => navigation.dispatch(createForcedPopAction(screenCount)));
   });
 
   return (

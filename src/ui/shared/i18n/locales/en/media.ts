@@ -7,6 +7,8 @@ export const media = {
   unreadable_one: 'A file couldn’t be opened. It may be damaged, or not downloaded to this phone.',
   unreadable_other:
     '{{count}} files couldn’t be opened. They may be damaged, or not downloaded to this phone.',
+  preparing: 'Preparing attachments…',
+  cancelPreparing: 'Cancel attaching',
   uploading: 'Uploading',
   uploadReady: 'Ready',
   uploadFailed: 'Upload failed',
@@ -21,10 +23,15 @@ export const media = {
   photoPosition: 'Photo {{position}} of {{total}}',
   previousPhoto: 'Previous photo',
   nextPhoto: 'Next photo',
+  discard: {
+    title: 'Discard your attachments?',
+    message: 'They haven’t been sent, and photos you took here won’t be saved.',
+  },
   profilePhoto: {
     title: 'Profile photo',
     add: 'Add a photo',
     change: 'Change photo',
+    preparing: 'Preparing…',
     remove: 'Remove photo',
   },
 } as const;
