@@ -48,6 +48,23 @@ it('keeps the other photos when one cannot be compressed', async () => {
   });
 });
 
+it('launches the camera only after the previous pick has ended', async () => {
+  const events = [];
+  launchImageLibrary.mockImplementation(async () => {
+    await new Promise(resolve => setTimeout(resolve));
+    events.push('library ended');
+    return {};
+  });
+  launchCamera.mockImplementation(async () => {
+    events.push('camera launched');
+    return {};
+  });
+
+  await Promise.all([mediaPicker.pickFiles('library', 4), mediaPicker.pickFiles('camera', 1)]);
+
+  expect(events).toEqual(['library ended', 'camera launched']);
+});
+
 it('returns a local copy of a PDF', async () => {
   pick.mockResolvedValue([{ uri: 'content://1', name: 'rules.pdf', size: 900 }]);
 

@@ -23,6 +23,8 @@ import {
 const JPEG_QUALITY = 0.8;
 const DEFAULT_PDF_NAME = 'document.pdf';
 
+let latestLaunch = Promise.resolve<ImagePickerResponse>({});
+
 async function compressPhoto({ uri: originalUri, width = 0 }: Asset): Promise<PickedFile> {
   // The picker also returns a uri for a photo that it could not load. On iOS, compressing that uri
   // raises an NSException, which crashes the app.
@@ -53,11 +55,13 @@ async function collectFiles(pendingFiles: Promise<PickedFile>[]): Promise<PickRe
   return { files, unreadableCount: results.length - files.length };
 }
 
-function compressPhotos({
-  errorCode,
-  errorMessage,
-  assets = [],
-}: ImagePickerResponse): Promise<PickResult> {
+/**
+ * Waits for the previous launch, which can still be downloading from iCloud. The iOS module holds
+ * one callback, so overlapping launches would call it twice, which is fatal.
+ */
+async function pickPhotos(launchPicker: () => Promise<ImagePickerResponse>): Promise<PickResult> {
+  latestLaunch = latestLaunch.then(launchPicker, launchPicker);
+  const { errorCode, errorMessage, assets = [] } = await latestLaunch;
   if (errorCode) {
     throw new Error(`Image picker failed (errorCode=${errorCode}, errorMessage=${errorMessage})`);
   }
@@ -108,10 +112,10 @@ export const mediaPicker: MediaPicker = {
   async pickFiles(source, maxFileCount) {
     switch (source) {
       case 'camera':
-        return compressPhotos(await launchCamera({ mediaType: 'photo' }));
+        return pickPhotos(() => launchCamera({ mediaType: 'photo' }));
       case 'library':
-        return compressPhotos(
-          await launchImageLibrary({ mediaType: 'photo', selectionLimit: maxFileCount }),
+        return pickPhotos(() =>
+          launchImageLibrary({ mediaType: 'photo', selectionLimit: maxFileCount }),
         );
       case 'pdf':
         return collectFiles((await pickPdfs()).map(preparePdf));
