@@ -79,7 +79,9 @@ it('acceptance check 7: sends a 2 MB JPEG with a thumbnail', async () => {
       { attachments: [{ thumbnailUrl: expect.any(String) }] },
     ]),
   );
-  expect(await screen.findByRole('button', { name: 'Open photo 1 of 1' })).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Open photo 1 of 1' })).toBeOnTheScreen(),
+  );
 });
 
 it('shows the progress of an upload', async () => {
