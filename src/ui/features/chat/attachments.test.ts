@@ -244,6 +244,17 @@ describe('with an unsent attachment', () => {
     expect(screen.getByText('rules.pdf')).toBeOnTheScreen();
   });
 
+  it('keeps it after blocking a member of a match chat', async () => {
+    await openMessageActions(await startUpload(await server.createTestMatchChat()));
+    sendRequest.mockRestore();
+
+    await pressDialogButton(/^Block /);
+    await pressDialogButton('Block');
+
+    await screen.findByText('No messages yet');
+    expect(screen.getByText('rules.pdf')).toBeOnTheScreen();
+  });
+
   it('leaves without confirmation after blocking the other member', async () => {
     await openMessageActions(await startUpload());
 

@@ -1,5 +1,5 @@
 import { NetworkError } from '@data/api/errors';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   fillField,
@@ -57,6 +57,19 @@ it('does not offer Retry for a deleted message whose response was lost', async (
   await server.sendRequest(`DELETE /messages/${message.id}`, { user: recipient });
 
   await waitFor(() => expect(screen.queryByText('I do')).not.toBeOnTheScreen());
+});
+
+it('removes the quote of a failed reply when the quoted message is deleted', async () => {
+  const { conversationId, sender, services } = await openChat();
+  const [message] = await server.listTestMessages(sender, conversationId);
+  fireEvent(screen.getByText('Who has a ball?'), 'longPress');
+  await pressDialogButton('Reply');
+  await sendTextWithFailure(services, 'I do');
+  expect(screen.getAllByText('Who has a ball?')).toHaveLength(2);
+
+  await server.sendRequest(`DELETE /messages/${message.id}`, { user: sender });
+
+  await waitFor(() => expect(screen.queryAllByText('Who has a ball?')).toHaveLength(0));
 });
 
 it('copies the text of a failed message', async () => {

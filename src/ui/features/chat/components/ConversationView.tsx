@@ -5,6 +5,7 @@ import { OfflineBanner } from '@ui/shared/components/OfflineBanner';
 import { QueryContent } from '@ui/shared/components/QueryContent';
 import { ComposerScreen } from '@ui/shared/composer/ComposerScreen';
 import type { PagedQuery } from '@ui/shared/hooks/usePagedQuery';
+import type { Uploads } from '@ui/shared/media/useUploads';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,6 +19,7 @@ import { MessageList } from './MessageList';
 interface ConversationViewProps {
   conversation: Conversation;
   messagesQuery: PagedQuery<Message>;
+  uploads: Uploads;
 }
 
 /** True for a deleted or hidden message, and false for one that is older than the loaded pages. */
@@ -32,6 +34,7 @@ function isMessageRemoved(
 export function ConversationView({
   conversation,
   messagesQuery,
+  uploads,
 }: ConversationViewProps): ReactNode {
   const { t } = useTranslation();
   const { id, match, isReadOnly } = conversation;
@@ -51,6 +54,7 @@ export function ConversationView({
   ) : (
     <MessageComposer
       conversationId={id}
+      uploads={uploads}
       replyTarget={replyTarget}
       onReplyEnd={() => setReplyTarget(undefined)}
     />

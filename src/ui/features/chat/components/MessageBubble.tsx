@@ -1,3 +1,4 @@
+import type { Message } from '@sidefoot/api-contract';
 import { Quote } from '@ui/shared/composer/Quote';
 import { AttachmentList } from '@ui/shared/media/AttachmentList';
 import { createThemedStyles, radii, spacing } from '@ui/shared/theme';
@@ -5,14 +6,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { MessageSubmission } from '../hooks/useOutgoingMessages';
 import { getPreviewText } from '../messagePreview';
 import { MessageBody } from './MessageBody';
 
 const ATTACHMENT_BUBBLE_WIDTH = 248;
 
 interface MessageBubbleProps {
-  content: MessageSubmission;
+  content: Pick<Message, 'body' | 'attachments' | 'replyToId' | 'replyTo'>;
   isOwn: boolean;
   onLongPress?: () => void;
 }

@@ -7,7 +7,7 @@ import { useDraftText } from '@ui/shared/composer/useDraftText';
 import { useDiscardGuard } from '@ui/shared/forms/useDiscardGuard';
 import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
 import { UploadList } from '@ui/shared/media/UploadList';
-import { useUploads } from '@ui/shared/media/useUploads';
+import type { Uploads } from '@ui/shared/media/useUploads';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
@@ -17,12 +17,14 @@ import { getPreviewText, toMessagePreview } from '../messagePreview';
 
 interface MessageComposerProps {
   conversationId: string;
+  uploads: Uploads;
   replyTarget: Message | undefined;
   onReplyEnd: () => void;
 }
 
 export function MessageComposer({
   conversationId,
+  uploads,
   replyTarget,
   onReplyEnd,
 }: MessageComposerProps): ReactNode {
@@ -30,7 +32,6 @@ export function MessageComposer({
   const isOnline = useIsOnline();
   const [text, setText] = useDraftText(conversationId);
   const [isAttachSheetOpen, setIsAttachSheetOpen] = useState(false);
-  const uploads = useUploads();
   const { sendSubmission } = useOutgoingActions(conversationId);
   const { camera, library, pdf } = uploads.picker.actions;
   const body = text.trim();
@@ -47,7 +48,6 @@ export function MessageComposer({
       body,
       attachments: uploads.attachments,
       replyToId: replyTarget?.id ?? null,
-      replyTo: replyTarget ? toMessagePreview(replyTarget) : null,
     });
     setText('');
     uploads.clearUploads();

@@ -19,7 +19,7 @@ interface OutgoingMessageItemProps {
 
 export function OutgoingMessageItem({
   conversationId,
-  message: { submission, isSending, error },
+  message: { submission, replyTo, isSending, error },
 }: OutgoingMessageItemProps): ReactNode {
   const { t } = useTranslation();
   const askConfirmation = useConfirm();
@@ -38,7 +38,7 @@ export function OutgoingMessageItem({
 
   return (
     <Column style={styles.message}>
-      <MessageBubble content={submission} isOwn />
+      <MessageBubble content={{ ...submission, replyTo }} isOwn />
       {isSending ? (
         <AppText variant="caption" color="textSecondary" style={styles.status}>
           {t('chat.sending')}

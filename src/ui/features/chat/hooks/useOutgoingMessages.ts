@@ -1,18 +1,22 @@
 import { sendMessage } from '@data/endpoints/conversations';
 import { addMessageToCache } from '@data/realtime/addMessageToCache';
-import type { Message } from '@sidefoot/api-contract';
+import type { Message, MessagePreview } from '@sidefoot/api-contract';
 import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '@ui/shared/context/ServicesContext';
 import { useStoredValue, type StoredValue } from '@ui/shared/hooks/useStoredValue';
 import { useEffect } from 'react';
 
+import { toMessagePreview } from '../messagePreview';
+
 export type MessageSubmission = Pick<
   Message,
-  'clientMessageId' | 'body' | 'attachments' | 'replyToId' | 'replyTo'
+  'clientMessageId' | 'body' | 'attachments' | 'replyToId'
 >;
 
 export interface OutgoingMessage {
   submission: MessageSubmission;
+  /** Read from the history, so that a deletion or a block removes the quote. */
+  replyTo: MessagePreview | null;
   isSending: boolean;
   /** The failure of the last attempt. It is not kept across a restart. */
   error: Error | null;
@@ -48,8 +52,8 @@ export function useOutgoingMessages(conversationId: string, history: Message[]):
   const { value: storedSubmissions, updateValue } = useStoredSubmissions(conversationId);
   const attempts = useMutationState({
     filters: { mutationKey: getMutationKey(conversationId) },
-    select: ({ state }): OutgoingMessage => ({
-      submission: state.variables as MessageSubmission,
+    select: ({ state }) => ({
+      clientMessageId: (state.variables as MessageSubmission).clientMessageId,
       isSending: state.status !== 'error',
       error: state.error,
     }),
@@ -64,13 +68,13 @@ export function useOutgoingMessages(conversationId: string, history: Message[]):
     }
   }, [hasDeliveredSubmissions, history, updateValue]);
 
-  const lastAttempts = new Map(
-    attempts.map(attempt => [attempt.submission.clientMessageId, attempt]),
-  );
-  return submissions.map(
-    submission =>
-      lastAttempts.get(submission.clientMessageId) ?? { submission, isSending: false, error: null },
-  );
+  const lastAttempts = new Map(attempts.map(attempt => [attempt.clientMessageId, attempt]));
+  return submissions.map(submission => {
+    const { isSending = false, error = null } = lastAttempts.get(submission.clientMessageId) ?? {};
+    const replyTarget = history.find(message => message.id === submission.replyToId);
+    const replyTo = replyTarget ? toMessagePreview(replyTarget) : null;
+    return { submission, replyTo, isSending, error };
+  });
 }
 
 export function useOutgoingActions(conversationId: string): OutgoingActions {

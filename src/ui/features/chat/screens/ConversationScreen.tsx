@@ -1,5 +1,6 @@
 import { QueryContent } from '@ui/shared/components/QueryContent';
 import { useConversationQuery } from '@ui/shared/hooks/useConversationQuery';
+import { useUploads } from '@ui/shared/media/useUploads';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
 import type { ReactNode } from 'react';
 
@@ -12,6 +13,8 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
   const { conversationId } = route.params;
   const conversationQuery = useConversationQuery(conversationId);
   const messagesQuery = useMessagesQuery(conversationId);
+  // Held here because a block resets conversationQuery, which unmounts ConversationView.
+  const uploads = useUploads();
   useMarkAsRead(messagesQuery);
 
   return (
@@ -21,6 +24,7 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
           key={conversation.id}
           conversation={conversation}
           messagesQuery={messagesQuery}
+          uploads={uploads}
         />
       )}
     </QueryContent>
