@@ -236,6 +236,19 @@ describe('with an unsent attachment', () => {
     expect(request.abort).not.toHaveBeenCalled();
   });
 
+  it('does not move it to a group chat that is opened from its feed', async () => {
+    const { sender } = await startUpload();
+    const { groupId, owner } = await server.createTestGroup();
+    await server.sendRequest(`POST /groups/${groupId}/join`, { user: sender });
+    await server.sendTestMessage(owner.id, groupId, { body: 'Welcome' });
+    openScreen('Group', { groupId });
+
+    fireEvent.press(await screen.findByRole('tab', { name: /^Chat/ }));
+
+    await screen.findByText('Welcome');
+    expect(screen.queryByText('rules.pdf')).not.toBeOnTheScreen();
+  });
+
   it('keeps it on screen when a notification opens the same conversation', async () => {
     const { device, conversationId } = await startUpload();
 

@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { navigationRef } from '@ui/app/navigation/navigationRef';
 
 import {
   fillField,
@@ -156,4 +157,17 @@ it('lets the owner remove the post of a member', async () => {
   await pressDialogButton('Delete post');
 
   expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
+});
+
+it('returns from the chat to the feed that opened it, without adding a screen', async () => {
+  const { groupId, member } = await server.createTestGroup();
+  await renderApp({ user: member });
+  openScreen('Group', { groupId });
+  fireEvent.press(await screen.findByRole('tab', { name: /^Chat/ }));
+  await pressButton('Chat options');
+
+  await pressDialogButton('View group');
+
+  const routeNames = navigationRef.getRootState().routes.map(route => route.name);
+  expect(routeNames).toEqual(['MainTabs', 'Group']);
 });

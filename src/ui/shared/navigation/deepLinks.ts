@@ -47,7 +47,13 @@ export function createDeepLinkAction(path: string): NavigationAction | undefined
   return route && StackActions.push(route.name, route.params);
 }
 
-export function isRouteAtPath({ name, params }: LinkedRoute, path: string): boolean {
-  const route = findRoute(path);
-  return route?.name === name && JSON.stringify(route.params) === JSON.stringify(params);
+export function isSameRoute(first: LinkedRoute, second: LinkedRoute): boolean {
+  return (
+    first.name === second.name && JSON.stringify(first.params) === JSON.stringify(second.params)
+  );
+}
+
+export function isRouteAtPath(route: LinkedRoute, path: string): boolean {
+  const linkedRoute = findRoute(path);
+  return linkedRoute !== undefined && isSameRoute(route, linkedRoute);
 }

@@ -8,6 +8,7 @@ import { AppText } from '@ui/shared/components/AppText';
 import { HeaderMenu } from '@ui/shared/components/HeaderMenu';
 import { useApiMutation } from '@ui/shared/hooks/useApiMutation';
 import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
+import { useSwitchScreen } from '@ui/shared/navigation/useSwitchScreen';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -51,6 +52,7 @@ function useConversationActions({
 }: Conversation): SheetAction[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const switchScreen = useSwitchScreen();
   const isOnline = useIsOnline();
   const muteMutation = useApiMutation(queryKeys.allConversations, api =>
     setConversationMuted(api, id, !isMuted),
@@ -75,7 +77,7 @@ function useConversationActions({
     actions.push({
       icon: 'account-group',
       title: t('groups.viewGroup'),
-      onPress: () => navigation.navigate('Group', { groupId }, { pop: true }),
+      onPress: () => switchScreen('Group', { groupId }),
     });
   }
   if (peer) {

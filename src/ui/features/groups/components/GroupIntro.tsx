@@ -12,6 +12,7 @@ import { Touchable } from '@ui/shared/components/Touchable';
 import { useConversationQuery } from '@ui/shared/hooks/useConversationQuery';
 import { useCurrentUser } from '@ui/shared/hooks/useCurrentUser';
 import { useIsOnline } from '@ui/shared/hooks/useIsOnline';
+import { useSwitchScreen } from '@ui/shared/navigation/useSwitchScreen';
 import { spacing } from '@ui/shared/theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +24,7 @@ import { JoinGroupPrompt } from './JoinGroupPrompt';
 function MemberControls({ groupId }: { groupId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const switchScreen = useSwitchScreen();
   const user = useCurrentUser();
   const isOnline = useIsOnline();
   const { data: chat } = useConversationQuery(groupId);
@@ -33,7 +35,7 @@ function MemberControls({ groupId }: { groupId: string }): ReactNode {
 
   function selectTab(key: string): void {
     if (key === 'chat') {
-      navigation.navigate('Conversation', { conversationId: groupId }, { pop: true });
+      switchScreen('Conversation', { conversationId: groupId });
     }
   }
 
