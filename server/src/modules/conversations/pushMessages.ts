@@ -1,5 +1,6 @@
+import { PDF_MIME_TYPE } from '@sidefoot/api-contract';
 import { addMinutes } from 'date-fns/addMinutes';
-import pLimit from 'p-limit';
+import createConcurrencyLimit from 'p-limit';
 
 import type { ServiceContext } from '../../context';
 import { pushToUsers } from '../notifications/service';
@@ -22,7 +23,7 @@ function hasVisibleContent({ hidden, body, attachments }: MessageViewRow): boole
 }
 
 function describeMessage({ body, attachments }: MessageViewRow): string {
-  return body || (attachments[0]?.mime === 'application/pdf' ? 'Sent a PDF' : 'Sent a photo');
+  return body || (attachments[0]?.mime === PDF_MIME_TYPE ? 'Sent a PDF' : 'Sent a photo');
 }
 
 /** A message is not stored as a notification too: the inbox is its list and its badge. */
@@ -61,9 +62,9 @@ export async function pushDueMessages(context: ServiceContext): Promise<boolean>
   if (messageIds.length === 0) {
     return false;
   }
-  const limitConcurrency = pLimit(PUSH_CONCURRENCY);
+  const runWithPushLimit = createConcurrencyLimit(PUSH_CONCURRENCY);
   const pushes = await findMessagePushes(context, messageIds);
-  await Promise.all(pushes.map(push => limitConcurrency(() => pushMessage(context, push))));
+  await Promise.all(pushes.map(push => runWithPushLimit(() => pushMessage(context, push))));
   await markMessagesPushed(context, messageIds);
   return messageIds.length === BATCH_SIZE;
 }

@@ -1,4 +1,9 @@
-import { idParamsSchema, signedLinkQuerySchema, signedLinkSchema } from '@sidefoot/api-contract';
+import {
+  idParamsSchema,
+  signedLinkQuerySchema,
+  PDF_MIME_TYPE,
+  signedLinkSchema,
+} from '@sidefoot/api-contract';
 import formatContentDisposition from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 
@@ -35,7 +40,7 @@ export function registerDownloadRoutes(server: ApiServer, context: ServiceContex
 
   server.get('/media/:id/thumbnail', { schema }, async (request, reply) => {
     const attachment = await getVisibleAttachment(context, request.userId, request.params.id);
-    if (attachment.width === null) {
+    if (attachment.mime === PDF_MIME_TYPE) {
       throw new ApiError('not_found', { reason: `mime ${attachment.mime} has no thumbnail` });
     }
     return sendFile(reply, attachment, 'thumbnail');

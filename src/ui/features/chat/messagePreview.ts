@@ -1,4 +1,5 @@
 import type { Message, MessagePreview } from '@sidefoot/api-contract';
+import { PDF_MIME_TYPE } from '@sidefoot/api-contract/constants';
 import { i18n } from '@ui/shared/i18n';
 
 export function toMessagePreview({
@@ -13,6 +14,6 @@ export function toMessagePreview({
 export function getPreviewText({ body, attachmentMime }: MessagePreview): string {
   return (
     body.replace(/\s+/g, ' ') ||
-    i18n.t(attachmentMime === 'application/pdf' ? 'chat.preview.pdf' : 'chat.preview.photo')
+    i18n.t(attachmentMime === PDF_MIME_TYPE ? 'chat.preview.pdf' : 'chat.preview.photo')
   );
 }
