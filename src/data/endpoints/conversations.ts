@@ -53,12 +53,22 @@ export async function fetchMessages(
   const page = await api.request<MessagePage>('GET', `/conversations/${conversationId}/messages`, {
     query: { cursor, limit: Math.min(limit, MAX_PAGE_SIZE) },
   });
-  if (limit <= MAX_PAGE_SIZE || page.nextCursor === null) {
+  return extendMessagePage(api, conversationId, page, limit - MAX_PAGE_SIZE);
+}
+
+/** Appends up to messageCount older messages to the page. */
+export async function extendMessagePage(
+  api: ApiClient,
+  conversationId: string,
+  page: MessagePage,
+  messageCount: number,
+): Promise<MessagePage> {
+  if (messageCount <= 0 || page.nextCursor === null) {
     return page;
   }
   const { items, nextCursor } = await fetchMessages(api, conversationId, {
     cursor: page.nextCursor,
-    limit: limit - MAX_PAGE_SIZE,
+    limit: messageCount,
   });
   return { ...page, items: [...page.items, ...items], nextCursor };
 }

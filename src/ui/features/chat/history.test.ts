@@ -1,4 +1,6 @@
+import { queryKeys } from '@data/query/queryKeys';
 import { RequestSocket } from '@data/realtime/RequestSocket';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { navigationRef } from '@ui/app/navigation/navigationRef';
 
@@ -102,6 +104,55 @@ it('completes a running refetch, then loads the requested page', async () => {
 
   await waitFor(() => expect(listLoadedBodies()).toContain('Who has a ball?'));
   await waitFor(() => expect(listLoadedBodies()).not.toContain('Message 45'));
+});
+
+it('shows a live message while a refetch is running', async () => {
+  const chat = await openChat();
+  const [message] = await sendMessages(chat, 1);
+  await startSuspendedRefetch(chat, message);
+
+  await server.sendTestMessage(chat.sender.id, chat.conversationId, { body: 'Live' });
+
+  await waitFor(() => expect(listLoadedBodies()).toContain('Live'));
+});
+
+it('keeps a live message when a refetch that predates it completes', async () => {
+  const chat = await openChat();
+  const [message] = await sendMessages(chat, 1);
+  const resumeRefetch = await startSuspendedRefetch(chat, message);
+  await server.sendTestMessage(chat.sender.id, chat.conversationId, { body: 'Live' });
+  await screen.findByText('Live');
+
+  resumeRefetch();
+
+  await waitFor(() => expect(listLoadedBodies()).toEqual(['Who has a ball?', 'Live']));
+});
+
+it('keeps the oldest loaded message in a refetch that adds missed messages', async () => {
+  const chat = await openChat();
+  await sendMessages(chat, 40);
+  await waitFor(() => expect(listLoadedBodies()).toHaveLength(41));
+  act(() => chat.device.networkMonitor.setConnected(false));
+  await server.sendTestMessage(chat.sender.id, chat.conversationId, { body: 'Missed' });
+
+  act(() => chat.device.networkMonitor.setConnected(true));
+
+  await waitFor(() => expect(listLoadedBodies()).toContain('Missed'));
+  expect(listLoadedBodies()[0]).toBe('Who has a ball?');
+});
+
+it('caches only the newest 40 live messages of a closed conversation', async () => {
+  const chat = await openChat();
+  const { client } = screen.UNSAFE_getByType(QueryClientProvider).props;
+  await act(async () => navigationRef.goBack());
+
+  const messages = await sendMessages(chat, 45);
+
+  await waitFor(() =>
+    expect(client.getQueryData(queryKeys.messages(chat.conversationId)).pages[0].items).toEqual(
+      messages.slice(-40).reverse(),
+    ),
+  );
 });
 
 it.each([50, 105])(
