@@ -1,5 +1,6 @@
 import { NetworkError } from '@data/api/errors';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { navigationRef } from '@ui/app/navigation/navigationRef';
 
 import {
   fillField,
@@ -142,4 +143,17 @@ it('restores unsent text after a restart', async () => {
   openScreen('Conversation', { conversationId });
 
   expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+});
+
+it('clears a draft that was sent from a second screen of the same conversation', async () => {
+  const { conversationId, device } = await openChat();
+  await fillField('Write a message', 'Running late');
+  openScreen('Notifications');
+  act(() => device.push.openNotification(`/conversations/${conversationId}`));
+  await pressButton('Send');
+
+  act(() => navigationRef.goBack());
+  act(() => navigationRef.goBack());
+
+  await waitFor(() => expect(screen.getByLabelText('Write a message')).toHaveDisplayValue(''));
 });

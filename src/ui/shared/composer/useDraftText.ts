@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 
 import { useAccount } from '../context/AccountContext';
 import { useServices } from '../context/ServicesContext';
@@ -9,17 +10,22 @@ export function useDraftText(draftId: string): [string, (text: string) => void] 
   const { storage } = useAccount();
   const [text, setText] = useState('');
   const storageKey = `draft:${draftId}`;
+  const hasTypedSinceFocus = useRef(false);
 
-  useEffect(() => {
-    storage
-      .getItem(storageKey)
-      .then(
-        storedText => setText(typedText => typedText || (storedText ?? '')),
-        errorReporter.reportError,
-      );
-  }, [storage, storageKey, errorReporter]);
+  // Another screen with the same draftId may have changed the text since this one lost the focus.
+  useFocusEffect(
+    useCallback(() => {
+      hasTypedSinceFocus.current = false;
+      storage.getItem(storageKey).then(storedText => {
+        if (!hasTypedSinceFocus.current) {
+          setText(storedText ?? '');
+        }
+      }, errorReporter.reportError);
+    }, [storage, storageKey, errorReporter]),
+  );
 
   function changeText(nextText: string): void {
+    hasTypedSinceFocus.current = true;
     setText(nextText);
     const write =
       nextText === '' ? storage.removeItem(storageKey) : storage.setItem(storageKey, nextText);
