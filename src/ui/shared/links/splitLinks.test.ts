@@ -9,6 +9,12 @@ function listUrls(text: string) {
 it.each([
   ['See http://example.com.', 'http://example.com'],
   ['(https://example.com/a_(b))', 'https://example.com/a_(b)'],
+  ['“https://example.com/rules”', 'https://example.com/rules'],
+  ['https://example.com/rules…', 'https://example.com/rules'],
+  ['https://example.com/rules—ok', 'https://example.com/rules'],
+  ['https://example.com/rules⚽', 'https://example.com/rules'],
+  ['👉https://example.com/rules👈', 'https://example.com/rules'],
+  ['https://example.com/2026–27_season', 'https://example.com/2026–27_season'],
   ['Www.example.com, gate 2', 'https://Www.example.com'],
   ['Here:https://example.com/@45.5,-122.6?q=a', 'https://example.com/@45.5,-122.6?q=a'],
   ['⚽ https://example.com/São_Paulo\n7 pm', 'https://example.com/São_Paulo'],
