@@ -171,3 +171,16 @@ it('returns from the chat to the feed that opened it, without adding a screen', 
   const routeNames = navigationRef.getRootState().routes.map(route => route.name);
   expect(routeNames).toEqual(['MainTabs', 'Group']);
 });
+
+it('shows the ball on a post before the server answers', async () => {
+  const { groupId, member } = await server.createTestGroup();
+  await server.createTestPost(member.id, groupId);
+  const { services } = await renderApp({ user: member });
+  openScreen('Group', { groupId });
+  await screen.findByText('Test post');
+  jest.spyOn(services.api, 'request').mockReturnValue(new Promise(() => {}));
+
+  await pressButton('0 balls');
+
+  expect(await screen.findByRole('button', { name: '1 ball' })).toBeOnTheScreen();
+});

@@ -29,15 +29,26 @@ interface PostCardProps {
   children?: ReactNode;
 }
 
+interface ReactionChange {
+  postId: string;
+  hasReacted: boolean;
+}
+
 export function PostCard({ post, canReact, onOpenMenu, children }: PostCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const hasReacted = post.ballReactions.includes(useCurrentUser().id);
-  const reactionMutation = useApiMutation(queryKeys.allGroups, api =>
-    setPostReaction(api, post.id, !hasReacted),
+  const userId = useCurrentUser().id;
+  const reactionMutation = useApiMutation(queryKeys.allGroups, (api, change: ReactionChange) =>
+    setPostReaction(api, change.postId, change.hasReacted),
   );
+  // FlashList can recycle this card for another post while the request runs.
+  const hasReacted =
+    reactionMutation.isPending && reactionMutation.variables.postId === post.id
+      ? reactionMutation.variables.hasReacted
+      : post.ballReactions.includes(userId);
+  const otherReactionCount = post.ballReactions.filter(id => id !== userId).length;
 
   return (
     <Card>
@@ -64,10 +75,10 @@ export function PostCard({ post, canReact, onOpenMenu, children }: PostCardProps
       )}
       <Row gap="xxl">
         <BallReaction
-          count={post.ballReactions.length}
+          count={hasReacted ? otherReactionCount + 1 : otherReactionCount}
           hasReacted={hasReacted}
           isDisabled={!canReact || !isOnline}
-          onToggle={reactionMutation.mutate}
+          onToggle={() => reactionMutation.mutate({ postId: post.id, hasReacted: !hasReacted })}
         />
         <Touchable
           hitSlop={spacing.md}
