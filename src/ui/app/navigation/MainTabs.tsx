@@ -15,6 +15,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+/** By default the badge is at most as wide as the icon, which truncates "99+". */
+const WIDE_BADGE_STYLE = { minWidth: 36, end: -19 };
+
 const Tabs = createBottomTabNavigator<MainTabParamList>();
 
 function createTabOptions(
@@ -40,6 +43,7 @@ export function MainTabs(): ReactNode {
   const insets = useSafeAreaInsets();
   const { direct, match, group } = useUnreadCounts();
   const unreadCount = direct + match + group;
+  const badgeText = formatBadgeCount(unreadCount);
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -67,11 +71,12 @@ export function MainTabs(): ReactNode {
         options={{
           ...createTabOptions(t('chat.inbox.title'), 'message-text', 'message-text-outline'),
           tabBarAccessibilityLabel: t('chat.inbox.tabLabel', { count: unreadCount }),
-          tabBarBadge: unreadCount > 0 ? formatBadgeCount(unreadCount) : undefined,
+          tabBarBadge: unreadCount > 0 ? badgeText : undefined,
           tabBarBadgeStyle: {
             color: colors.onPrimary,
             fontSize: typography.badge.fontSize,
             fontWeight: typography.badge.fontWeight,
+            ...(badgeText.length > 2 && WIDE_BADGE_STYLE),
           },
         }}
       />
