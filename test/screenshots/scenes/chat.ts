@@ -79,6 +79,17 @@ export const scenes = {
     await pressButton(page, 'Send');
     await waitForText(page, 'Not sent');
   },
+  async inboxNotSent(page) {
+    await scenes.notSent(page);
+    await page.getByLabel(/back/i).last().click();
+    await waitForText(page, 'Not sent: Running');
+  },
+  async inboxManyUnread(page) {
+    await page.route(/unread-counts/, route =>
+      route.fulfill({ json: { direct: 12, match: 100, group: 3 } }),
+    );
+    await openInbox(page);
+  },
   async discardConfirmation(page) {
     await scenes.notSent(page);
     await pressButton(page, 'Discard');

@@ -11,7 +11,10 @@ export function toMessagePreview({
   return { author, body, attachmentMime: attachments[0]?.mime ?? null, createdAt };
 }
 
-export function getPreviewText({ body, attachmentMime }: MessagePreview): string {
+export function getPreviewText({
+  body,
+  attachmentMime,
+}: Pick<MessagePreview, 'body' | 'attachmentMime'>): string {
   return (
     body.replace(/\s+/g, ' ') ||
     i18n.t(attachmentMime === PDF_MIME_TYPE ? 'chat.preview.pdf' : 'chat.preview.photo')

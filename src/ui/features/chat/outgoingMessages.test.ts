@@ -1,9 +1,11 @@
 import { NetworkError } from '@data/api/errors';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { navigationRef } from '@ui/app/navigation/navigationRef';
 
 import {
   fillField,
   openScreen,
+  openTab,
   pressButton,
   pressDialogButton,
   restartApp,
@@ -93,6 +95,31 @@ it('discards a failed message only after a confirmation', async () => {
   await waitFor(() =>
     expect(screen.queryByText('I do', { includeHiddenElements: true })).not.toBeOnTheScreen(),
   );
+});
+
+it('reports a send that fails after the user has left the conversation', async () => {
+  const { services } = await openChat();
+  let rejectRequest;
+  const pendingRequest = new Promise((_resolve, reject) => (rejectRequest = reject));
+  jest.spyOn(services.realtime, 'sendRequest').mockReturnValue(pendingRequest);
+  await sendText('I do');
+  await screen.findByText('Sending…');
+  await act(async () => navigationRef.goBack());
+
+  rejectRequest(new NetworkError());
+
+  expect(await screen.findByText(/^Your message wasn’t sent/)).toBeOnTheScreen();
+});
+
+it('shows a failed message in the inbox', async () => {
+  const { services } = await openChat();
+  await sendTextWithFailure(services, 'I do');
+  await act(async () => navigationRef.goBack());
+
+  await openTab('Inbox');
+  fireEvent.press(await screen.findByRole('tab', { name: /^Direct/ }));
+
+  expect(await screen.findByText('Not sent: I do')).toBeOnTheScreen();
 });
 
 describe('after a restart', () => {

@@ -17,6 +17,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useOutgoingMessages, type OutgoingMessage } from '../hooks/useOutgoingMessages';
 import { getPreviewText } from '../messagePreview';
 import { ConversationIcon } from './ConversationIcon';
 
@@ -43,6 +44,11 @@ function describeLastMessage(
   return type === 'direct' ? text : i18n.t('chat.preview.withAuthor', { author, text });
 }
 
+function describeFailedMessage({ submission: { body, attachments } }: OutgoingMessage): string {
+  const text = getPreviewText({ body, attachmentMime: attachments[0]?.mime ?? null });
+  return i18n.t('chat.inbox.notSent', { text });
+}
+
 /** The time for today, and otherwise the day. */
 function useActivityTime(instant: string | undefined): string {
   const { formatTime, toDeviceDate } = useFormatters();
@@ -59,7 +65,12 @@ export function InboxRow({ conversation }: { conversation: Conversation }): Reac
   const navigation = useNavigation();
   const { id, title, unreadCount, isMuted, isReadOnly, lastMessage } = conversation;
   const hasUnread = unreadCount > 0;
-  const preview = describeLastMessage(conversation, useAccount().userId);
+  const { userId } = useAccount();
+  const failedMessage = useOutgoingMessages(id, []).find(message => !message.isSending);
+  const preview = failedMessage
+    ? describeFailedMessage(failedMessage)
+    : describeLastMessage(conversation, userId);
+  const previewColor = hasUnread ? 'text' : 'textSecondary';
   const time = useActivityTime(lastMessage?.createdAt);
   const labelParts = [
     title,
@@ -86,7 +97,7 @@ export function InboxRow({ conversation }: { conversation: Conversation }): Reac
             </AppText>
           </Row>
           <Row>
-            <AppText color={hasUnread ? 'text' : 'textSecondary'} numberOfLines={1} isFlexible>
+            <AppText color={failedMessage ? 'danger' : previewColor} numberOfLines={1} isFlexible>
               {preview}
             </AppText>
             {isReadOnly && <Icon name="lock-outline" size="small" color="textSecondary" />}

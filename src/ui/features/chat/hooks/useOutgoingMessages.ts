@@ -1,10 +1,13 @@
 import { sendMessage } from '@data/endpoints/conversations';
 import { addMessageToCache } from '@data/realtime/addMessageToCache';
+import { useNavigation } from '@react-navigation/native';
 import type { Message, MessagePreview } from '@sidefoot/api-contract';
 import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
+import { useShowToast } from '@ui/shared/components/ToastProvider';
 import { useServices } from '@ui/shared/context/ServicesContext';
 import { useStoredValue, type StoredValue } from '@ui/shared/hooks/useStoredValue';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { toMessagePreview } from '../messagePreview';
 
@@ -78,7 +81,10 @@ export function useOutgoingMessages(conversationId: string, history: Message[]):
 }
 
 export function useOutgoingActions(conversationId: string): OutgoingActions {
+  const { t } = useTranslation();
   const { realtime } = useServices();
+  const navigation = useNavigation();
+  const showToast = useShowToast();
   const queryClient = useQueryClient();
   const { updateValue } = useStoredSubmissions(conversationId);
 
@@ -101,6 +107,11 @@ export function useOutgoingActions(conversationId: string): OutgoingActions {
     async onSuccess(message, submission) {
       await addMessageToCache(queryClient, message);
       discardSubmission(submission);
+    },
+    onError() {
+      if (!navigation.isFocused()) {
+        showToast(t('chat.notSentToast'));
+      }
     },
   });
 
