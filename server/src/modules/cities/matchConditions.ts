@@ -7,7 +7,7 @@ export type Circle = Record<
 >;
 
 /** Implies the condition of matches_discover_index. */
-export function isListedMatch(startsAfter: Date): RawBuilder<boolean> {
+export function isListedMatch(startsAfter: Date | Expression<Date>): RawBuilder<boolean> {
   return sql`matches.cancelled_at is null and not matches.hidden and matches.start_utc > ${startsAfter}`;
 }
 

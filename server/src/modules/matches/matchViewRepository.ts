@@ -1,5 +1,5 @@
 import type { MyMatchesQuery, ParticipationState } from '@sidefoot/api-contract';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 
 import type { DatabaseContext } from '../../context';
 import type { DB } from '../../database/schema';
@@ -37,7 +37,10 @@ const PENDING_REQUEST_COUNT = sql<number>`
     where requests.match_id = matches.id and requests.state = 'requested'
   ) else 0 end`;
 
-export function selectMatchViews({ database }: DatabaseContext, viewerId: string): MatchViewQuery {
+export function selectMatchViews(
+  { database }: DatabaseContext,
+  viewerId: string | Expression<string>,
+): MatchViewQuery {
   return database
     .selectFrom('matches')
     .innerJoin('venues', 'venues.id', 'matches.venueId')
