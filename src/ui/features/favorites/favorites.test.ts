@@ -1,3 +1,4 @@
+import { FlashList } from '@shopify/flash-list';
 import { screen } from '@testing-library/react-native';
 
 import { openScreen, pressButton, renderApp, server, setUpAppTests } from '../../../../test/app';
@@ -26,7 +27,10 @@ it('lists a favorite before a more used venue in the Create form', async () => {
   await pressButton(/^Venue/);
 
   await screen.findByRole('button', { name: 'Remove Quiet Park from favorites' });
-  expect(screen.getAllByText(/ Park$/)[0]).toHaveTextContent('Quiet Park');
+  await screen.findAllByRole('button', { name: 'Add Test Park to favorites' });
+  // FlashList renders its cells in recycling order, and positions them by their index in data.
+  const venues = screen.UNSAFE_getAllByType(FlashList).at(-1).props.data;
+  expect(venues[0].name).toBe('Quiet Park');
 });
 
 it('explains favorites to a free user who taps the heart', async () => {
