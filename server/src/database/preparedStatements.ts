@@ -47,8 +47,6 @@ export function withPreparedStatements(pool: pg.Pool): PostgresPool {
         });
       } catch (error) {
         hasStalePlan ||= (error as pg.DatabaseError).code === STALE_PLAN_ERROR_CODE;
-        // The error's own stack shows only the socket's parser, not the caller.
-        Error.captureStackTrace(error as Error);
         throw error;
       }
     }
